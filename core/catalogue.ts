@@ -1,0 +1,18 @@
+import type { NetworkId } from './networks';
+
+/** One token as the operator's catalogue file lists it. */
+export interface CatalogueEntry {
+  readonly networkId: NetworkId;
+  /** Checksummed on EVM networks; `native` for ETH, BNB and SOL. */
+  readonly contractAddress: string;
+  readonly symbol: string;
+  readonly name: string;
+  readonly decimals: number;
+  readonly isTokenizedStock: boolean;
+  /** Pools that pair the token with USDC or the native token, beyond those a venue's rules derive. */
+  readonly pools: readonly string[];
+}
+
+export interface ListedToken extends CatalogueEntry {
+  readonly id: string;
+}
