@@ -37,6 +37,86 @@ CREATE TABLE "wallets" (
 	CONSTRAINT "wallets_userId_chainFamily_unique" UNIQUE("user_id","chain_family")
 );
 --> statement-breakpoint
+CREATE TABLE "channel_members" (
+	"channel_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "channel_members_channel_id_user_id_pk" PRIMARY KEY("channel_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "channels" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"description" text NOT NULL,
+	"member_count" integer DEFAULT 1 NOT NULL,
+	"retry_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "channels_ownerId_retryKey_unique" UNIQUE("owner_id","retry_key")
+);
+--> statement-breakpoint
+CREATE TABLE "conversation_members" (
+	"conversation_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"peer_id" uuid NOT NULL,
+	"last_position" bigint DEFAULT 0 NOT NULL,
+	"read_position" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "conversation_members_conversation_id_user_id_pk" PRIMARY KEY("conversation_id","user_id"),
+	CONSTRAINT "conversation_members_userId_peerId_unique" UNIQUE("user_id","peer_id")
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "messages_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"kind" text NOT NULL,
+	"channel_id" uuid,
+	"conversation_id" uuid,
+	"sender_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"token_id" text,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_position_unique" UNIQUE("position"),
+	CONSTRAINT "messages_senderId_clientId_unique" UNIQUE("sender_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"accused_id" uuid NOT NULL,
+	"evidence" jsonb NOT NULL,
+	"reason" text NOT NULL,
+	"note" text,
+	"status" text DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	"alerted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "staff_actions" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "staff_actions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"report_id" uuid NOT NULL,
+	"staff_email" text NOT NULL,
+	"action" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "staff_sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "deposit_cursors" (
 	"network_id" text NOT NULL,
 	"key" text NOT NULL,
@@ -94,9 +174,29 @@ CREATE TABLE "trades" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channel_members" ADD CONSTRAINT "channel_members_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channel_members" ADD CONSTRAINT "channel_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channels" ADD CONSTRAINT "channels_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversation_members" ADD CONSTRAINT "conversation_members_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversation_members" ADD CONSTRAINT "conversation_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversation_members" ADD CONSTRAINT "conversation_members_peer_id_users_id_fk" FOREIGN KEY ("peer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_accused_id_users_id_fk" FOREIGN KEY ("accused_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trades" ADD CONSTRAINT "trades_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "wallets_chain_family_active_at_index" ON "wallets" USING btree ("chain_family","active_at");--> statement-breakpoint
+CREATE INDEX "channel_members_user_id_joined_at_channel_id_index" ON "channel_members" USING btree ("user_id","joined_at","channel_id");--> statement-breakpoint
+CREATE INDEX "channels_created_at_id_index" ON "channels" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "conversation_members_user_id_last_position_index" ON "conversation_members" USING btree ("user_id","last_position");--> statement-breakpoint
+CREATE INDEX "messages_channel_id_kind_position_index" ON "messages" USING btree ("channel_id","kind","position") WHERE "messages"."channel_id" is not null;--> statement-breakpoint
+CREATE INDEX "messages_conversation_id_position_index" ON "messages" USING btree ("conversation_id","position") WHERE "messages"."conversation_id" is not null;--> statement-breakpoint
+CREATE INDEX "reports_status_due_at_id_index" ON "reports" USING btree ("status","due_at","id");--> statement-breakpoint
+CREATE INDEX "reports_target_id_index" ON "reports" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "staff_actions_report_id_index" ON "staff_actions" USING btree ("report_id");--> statement-breakpoint
 CREATE INDEX "quotes_expires_at_index" ON "quotes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "trades_user_id_created_at_id_index" ON "trades" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "trades_user_id_from_token_id_settled_at_index" ON "trades" USING btree ("user_id","from_token_id","settled_at");--> statement-breakpoint
