@@ -1,0 +1,47 @@
+export const STANCES = ['bullish', 'bearish', 'neutral'] as const;
+export type Stance = (typeof STANCES)[number];
+
+export interface Mention {
+  readonly handle: string;
+  readonly userId: string;
+}
+
+/** Not after a letter or a slash, so that e-mail addresses and links mention nobody. */
+const MENTION = /(^|[^\w@/])@(\w{3,20})(?!\w)/g;
+const UNFINISHED_MENTION = /(?:^|[^\w@/])@(\w{1,20})$/;
+
+export interface TextRun {
+  readonly text: string;
+  /** In lower case, when the run is an `@handle`. */
+  readonly handle: string | null;
+}
+
+/** Cuts text into plain runs and `@handle` runs, which joined give the text back. */
+export function splitMentions(text: string): TextRun[] {
+  const runs: TextRun[] = [];
+  let from = 0;
+  for (const match of text.matchAll(MENTION)) {
+    const [, before = '', handle = ''] = match;
+    const start = match.index + before.length;
+    runs.push({ text: text.slice(from, start), handle: null });
+    runs.push({ text: `@${handle}`, handle: handle.toLowerCase() });
+    from = start + handle.length + 1;
+  }
+  runs.push({ text: text.slice(from), handle: null });
+  return runs.filter((run) => run.text !== '');
+}
+
+/** The start of a handle that is being typed just before the caret. */
+export function mentionAtCaret(text: string, caret: number): string | null {
+  return UNFINISHED_MENTION.exec(text.slice(0, caret))?.[1] ?? null;
+}
+
+/** Replaces the handle being typed at the caret with a whole one, followed by one space. */
+export function completeMention(
+  text: string,
+  caret: number,
+  handle: string,
+): { text: string; caret: number } {
+  const head = `${text.slice(0, caret).replace(/\w*$/, '')}${handle} `;
+  return { text: head + text.slice(caret).replace(/^\w* ?/, ''), caret: head.length };
+}
