@@ -186,6 +186,7 @@ CREATE TABLE "quotes" (
 	"owner" text NOT NULL,
 	"shown" jsonb NOT NULL,
 	"plan" jsonb NOT NULL,
+	"native_needed" numeric(78, 0) NOT NULL,
 	"sponsor_outlay" numeric(78, 0),
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
@@ -222,6 +223,7 @@ CREATE TABLE "trades" (
 	"unsigned" jsonb,
 	"built_at" timestamp (3) with time zone,
 	"submission" jsonb,
+	"notice_due" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"submitted_at" timestamp (3) with time zone,
 	"settled_at" timestamp (3) with time zone,
@@ -279,6 +281,11 @@ CREATE INDEX "trades_user_id_from_token_id_settled_at_index" ON "trades" USING b
 CREATE INDEX "trades_user_id_to_token_id_settled_at_index" ON "trades" USING btree ("user_id","to_token_id","settled_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "trades_one_in_flight" ON "trades" USING btree ("owner","network_id") WHERE "trades"."status" in ('pending_signature', 'submitted');--> statement-breakpoint
 CREATE UNIQUE INDEX "trades_one_per_hash" ON "trades" USING btree ("owner","network_id","tx_hash") WHERE "trades"."purpose" = 'deposit';--> statement-breakpoint
-CREATE INDEX "trades_owner_network_id_submitted_at_index" ON "trades" USING btree ("owner","network_id","submitted_at");--> statement-breakpoint
+CREATE INDEX "trades_unfinished" ON "trades" USING btree ("owner","network_id") WHERE "trades"."status" = 'pending_signature' or "trades"."watched" or "trades"."ending" = 'expired';--> statement-breakpoint
+CREATE INDEX "trades_awaiting_signature" ON "trades" USING btree ("created_at") WHERE "trades"."status" = 'pending_signature';--> statement-breakpoint
+CREATE INDEX "trades_sponsored_by_owner" ON "trades" USING btree ("owner","network_id") WHERE "trades"."sponsor_outlay" is not null;--> statement-breakpoint
+CREATE INDEX "trades_sponsored_by_time" ON "trades" USING btree ("submitted_at") WHERE "trades"."sponsor_outlay" is not null;--> statement-breakpoint
+CREATE INDEX "trades_notice_due" ON "trades" USING btree ("user_id") WHERE "trades"."notice_due";--> statement-breakpoint
+CREATE INDEX "trades_replacing" ON "trades" USING btree ("replaces_trade_id") WHERE "trades"."replaces_trade_id" is not null;--> statement-breakpoint
 CREATE INDEX "trades_tx_hash_index" ON "trades" USING btree ("tx_hash");--> statement-breakpoint
 CREATE INDEX "trades_watched" ON "trades" USING btree ("network_id") WHERE "trades"."watched";

@@ -29,6 +29,7 @@ export const quotes = pgTable(
     /** Exactly what the user was shown. */
     shown: jsonb().$type<Quote>().notNull(),
     plan: jsonb().$type<Opaque>().notNull(),
+    nativeNeeded: baseUnits().notNull(),
     /** What the sponsor stands to lose on this quote, in USDC. */
     sponsorOutlay: baseUnits(),
     expiresAt: timestamp(INSTANT).notNull(),
@@ -77,6 +78,8 @@ export const trades = pgTable(
     unsigned: jsonb().$type<Unsigned>(),
     builtAt: timestamp(INSTANT),
     submission: jsonb().$type<Submission>(),
+    /** A deposit that its user has not been told of yet. */
+    noticeDue: boolean().notNull().default(false),
     createdAt: timestamp(INSTANT).notNull(),
     submittedAt: timestamp(INSTANT),
     settledAt: timestamp(INSTANT),
@@ -91,7 +94,24 @@ export const trades = pgTable(
     uniqueIndex('trades_one_per_hash')
       .on(table.owner, table.networkId, table.txHash)
       .where(sql`${table.purpose} = 'deposit'`),
-    index().on(table.owner, table.networkId, table.submittedAt),
+    index('trades_unfinished')
+      .on(table.owner, table.networkId)
+      .where(sql`${table.status} = 'pending_signature' or ${table.watched} or ${table.ending} = 'expired'`),
+    index('trades_awaiting_signature')
+      .on(table.createdAt)
+      .where(sql`${table.status} = 'pending_signature'`),
+    index('trades_sponsored_by_owner')
+      .on(table.owner, table.networkId)
+      .where(sql`${table.sponsorOutlay} is not null`),
+    index('trades_sponsored_by_time')
+      .on(table.submittedAt)
+      .where(sql`${table.sponsorOutlay} is not null`),
+    index('trades_notice_due')
+      .on(table.userId)
+      .where(sql`${table.noticeDue}`),
+    index('trades_replacing')
+      .on(table.replacesTradeId)
+      .where(sql`${table.replacesTradeId} is not null`),
     index().on(table.txHash),
     index('trades_watched')
       .on(table.networkId)

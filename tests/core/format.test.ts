@@ -1,0 +1,39 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+
+import { formatAmount, formatFiat, formatPercent, formatPrice } from '@core/format';
+import { fromDecimal, toDecimal } from '@core/money';
+
+it.each([
+  [formatAmount('1', 'USDC'), '1.00 USDC'],
+  [formatAmount('0.99999999', 'ETH'), '0.9999999 ETH'],
+  [formatAmount('123456789.987', 'PEPE'), '123,456,789 PEPE'],
+  [formatAmount('0.000000000262783357', 'ETH', { exact: true }), '0.000000000262783357 ETH'],
+  [formatAmount('0'), '0'],
+  [formatFiat('1234.569'), '$1,234.56'],
+  [formatFiat('0.0579'), '$0.05'],
+  [formatFiat('0.000417'), '$0.00041'],
+  [formatFiat('0'), '$0.00'],
+  [formatFiat('-3.5', 'CHF'), '-CHF 3.50'],
+  [formatFiat('1500.9', 'JPY'), '¥1,500'],
+  [formatPrice('0.0000000123456'), '$0.00000001234'],
+  [formatPrice('3012.3456', 'EUR'), '€3,012.34'],
+  [formatPercent('2.349'), '+2.34%'],
+  [formatPercent('-12'), '-12.00%'],
+  [formatPercent('-0.001'), '0.00%'],
+])('writes %s', (actual, expected) => {
+  expect(actual).toBe(expected);
+});
+
+it('never shows more than the amount, nor zero for something', () => {
+  fc.assert(
+    fc.property(fc.bigInt(1n, 10n ** 30n), (amount) => {
+      const decimal = toDecimal(amount, 18);
+      for (const text of [formatAmount(decimal), formatFiat(decimal), formatPrice(decimal)]) {
+        const shown = fromDecimal(text.replace(/[$,]/g, ''), 18);
+        expect(shown > 0n && shown <= amount).toBe(true);
+      }
+    }),
+    { seed: 5, numRuns: 1000 },
+  );
+});
