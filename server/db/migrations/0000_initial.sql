@@ -173,6 +173,31 @@ CREATE TABLE "votes" (
 	CONSTRAINT "votes_author_id_token_id_pk" PRIMARY KEY("author_id","token_id")
 );
 --> statement-breakpoint
+CREATE TABLE "candles" (
+	"token_id" text NOT NULL,
+	"range" text NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"network_id" text NOT NULL,
+	"open" numeric(78, 0) NOT NULL,
+	"high" numeric(78, 0) NOT NULL,
+	"low" numeric(78, 0) NOT NULL,
+	"close" numeric(78, 0) NOT NULL,
+	"is_sample" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "candles_token_id_range_start_pk" PRIMARY KEY("token_id","range","start")
+);
+--> statement-breakpoint
+CREATE TABLE "exchange_rates" (
+	"currency" text PRIMARY KEY NOT NULL,
+	"usd_per_unit" numeric(78, 0) NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "price_snapshots" (
+	"network_id" text PRIMARY KEY NOT NULL,
+	"prices" jsonb NOT NULL,
+	"sampled_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "deposit_cursors" (
 	"network_id" text NOT NULL,
 	"key" text NOT NULL,
@@ -275,6 +300,7 @@ CREATE INDEX "follows_follower_id_seq_index" ON "follows" USING btree ("follower
 CREATE INDEX "follows_followee_id_seq_index" ON "follows" USING btree ("followee_id","seq");--> statement-breakpoint
 CREATE INDEX "profile_counts_followers_posts_index" ON "profile_counts" USING btree ("followers","posts");--> statement-breakpoint
 CREATE INDEX "votes_token_id_cast_at_index" ON "votes" USING btree ("token_id","cast_at");--> statement-breakpoint
+CREATE INDEX "candles_range_start_network_id_index" ON "candles" USING btree ("range","start","network_id");--> statement-breakpoint
 CREATE INDEX "quotes_expires_at_index" ON "quotes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "trades_user_id_created_at_id_index" ON "trades" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "trades_user_id_from_token_id_settled_at_index" ON "trades" USING btree ("user_id","from_token_id","settled_at");--> statement-breakpoint
