@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { CatalogueEntry } from '@core/catalogue';
 
 import { catalogueSchema } from './catalogue-schema';
-import shipped from './catalogue.json';
+import shipped from './live-tokens.json';
 
 const MAX_FILE_BYTES = 16 * 1024 * 1024;
 const MAX_PROBLEMS_SHOWN = 20;

@@ -24,7 +24,7 @@ import XRP from '@web3icons/core/svgs/tokens/background/XRP.svg.js';
 import type { NetworkId } from '@core/networks';
 import { tokenIdOf } from '@core/token-id';
 
-import shipped from './catalogue.json';
+import shipped from './live-tokens.json';
 
 /** SVG text, by the symbol that the shipped catalogue gives the token. */
 const IMAGES = new Map(
