@@ -1,3 +1,17 @@
+CREATE TABLE "age_refusals" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "email_codes" (
+	"recipient_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries_left" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"sends" integer NOT NULL,
+	"counted_from" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -279,6 +293,10 @@ ALTER TABLE "profile_counts" ADD CONSTRAINT "profile_counts_user_id_users_id_fk"
 ALTER TABLE "votes" ADD CONSTRAINT "votes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trades" ADD CONSTRAINT "trades_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "users_handle_prefix" ON "users" USING btree ("handle" collate "C");--> statement-breakpoint
+CREATE INDEX "users_name_prefix" ON "users" USING btree (lower("display_name") collate "C","id");--> statement-breakpoint
+CREATE INDEX "users_unfinished" ON "users" USING btree ("created_at") WHERE "users"."birth_date" is null and "users"."email" is not null;--> statement-breakpoint
 CREATE INDEX "wallets_chain_family_active_at_index" ON "wallets" USING btree ("chain_family","active_at");--> statement-breakpoint
 CREATE INDEX "channel_members_user_id_joined_at_channel_id_index" ON "channel_members" USING btree ("user_id","joined_at","channel_id");--> statement-breakpoint
 CREATE INDEX "channels_created_at_id_index" ON "channels" USING btree ("created_at","id");--> statement-breakpoint
