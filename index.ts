@@ -1,0 +1,2 @@
+import '@/integrations/random-source';
+import 'expo-router/entry';

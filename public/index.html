@@ -1,0 +1,39 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #07060b;
+        color-scheme: dark;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid #c4b5fd;
+        outline-offset: -2px;
+      }
+      /* A field shows focus on the box around it. */
+      input:focus-visible,
+      textarea:focus-visible {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

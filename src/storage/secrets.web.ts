@@ -1,0 +1,6 @@
+/** A browser has no keychain, so these live in the origin's own storage. */
+export const secrets = {
+  read: (key: string): string | null => localStorage.getItem(key),
+  write: (key: string, value: string): void => localStorage.setItem(key, value),
+  remove: async (key: string): Promise<void> => localStorage.removeItem(key),
+};
