@@ -28,7 +28,8 @@ export function restoreOfflineCache(): void {
   const stored = userStore.getString(CACHE_KEY);
   if (stored) hydrate(queryClient, JSON.parse(stored) as DehydratedState);
   queryClient.getQueryCache().subscribe((event) => {
-    const isChange = event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
+    const isChange =
+      event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
     if (isChange && event.query.meta?.keptOffline) save();
   });
 }

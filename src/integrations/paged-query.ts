@@ -23,7 +23,12 @@ interface PagedOptions {
 export type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Paged<Item>>> & { items: Item[] };
 
 /** Reads a `{ items, next }` list page by page. `items` holds every page read so far. */
-export function usePagedQuery<Item>({ path, query, keptOffline, ...options }: PagedOptions): PagedQuery<Item> {
+export function usePagedQuery<Item>({
+  path,
+  query,
+  keptOffline,
+  ...options
+}: PagedOptions): PagedQuery<Item> {
   const result = useInfiniteQuery({
     ...options,
     ...(keptOffline && KEPT_OFFLINE),

@@ -49,6 +49,13 @@ export function Address({ address, label, whole, on, testID }: Props): ReactNode
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: 44, flexShrink: 1, maxWidth: '100%' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: 44,
+    flexShrink: 1,
+    maxWidth: '100%',
+  },
   text: { flexShrink: 1, minWidth: 0 },
 });

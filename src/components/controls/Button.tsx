@@ -77,7 +77,14 @@ interface IconButtonProps extends Omit<TouchProps, 'children'> {
 }
 
 /** A bare icon in a 48-point target. */
-export function IconTouch({ icon, label, color = 'text', size = 22, style, ...props }: IconButtonProps): ReactNode {
+export function IconTouch({
+  icon,
+  label,
+  color = 'text',
+  size = 22,
+  style,
+  ...props
+}: IconButtonProps): ReactNode {
   return (
     <Touch aria-label={label} {...props} style={[styles.icon, props.disabled && styles.disabled, style]}>
       <Icon name={icon} size={size} color={color} />

@@ -10,7 +10,14 @@ import { Input, type InputProps } from './Input';
 
 const SURFACES = {
   page: { fill: 'raised', rim: 'line', text: 'text', label: 'secondary', hint: 'muted', error: 'loss' },
-  card: { fill: 'cardField', rim: 'cardLine', text: 'ink', label: 'ink', hint: 'inkMuted', error: 'inkError' },
+  card: {
+    fill: 'cardField',
+    rim: 'cardLine',
+    text: 'ink',
+    label: 'ink',
+    hint: 'inkMuted',
+    error: 'inkError',
+  },
 } as const;
 
 interface Props extends InputProps {

@@ -48,7 +48,13 @@ export function LoadingRows({ count = 6 }: { readonly count?: number }): ReactNo
   );
 }
 
-export function Spinner({ label = 'Loading', fill }: { readonly label?: string; readonly fill?: boolean }): ReactNode {
+export function Spinner({
+  label = 'Loading',
+  fill,
+}: {
+  readonly label?: string;
+  readonly fill?: boolean;
+}): ReactNode {
   return <ActivityIndicator aria-label={label} color={colors.lavender} style={fill && styles.fill} />;
 }
 

@@ -68,7 +68,10 @@ export function Page({
         )}
         {footer ? (
           <View
-            style={[styles.footer, { paddingHorizontal: gutter, paddingBottom: isTyping ? space.xs : clearance }]}
+            style={[
+              styles.footer,
+              { paddingHorizontal: gutter, paddingBottom: isTyping ? space.xs : clearance },
+            ]}
           >
             {footer}
           </View>

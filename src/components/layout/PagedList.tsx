@@ -56,7 +56,11 @@ export function PagedList<Item>({
 
   function ending(): ReactNode {
     if (!query.hasNextPage) return null;
-    return query.isFetching ? <Spinner fill /> : <Button variant="link" label="Show more" onPress={loadMore} />;
+    return query.isFetching ? (
+      <Spinner fill />
+    ) : (
+      <Button variant="link" label="Show more" onPress={loadMore} />
+    );
   }
 
   return (

@@ -51,7 +51,13 @@ export function DetailRow({ label, value, note, color = 'text', strong, testID }
 }
 
 /** Rows on one rounded panel, under an overline. */
-export function MenuGroup({ title, children }: { readonly title?: string; readonly children: ReactNode }): ReactNode {
+export function MenuGroup({
+  title,
+  children,
+}: {
+  readonly title?: string;
+  readonly children: ReactNode;
+}): ReactNode {
   return (
     <View style={styles.section}>
       {title ? (
@@ -90,7 +96,9 @@ export function MenuRow({ icon, label, value, destructive, children, ...press }:
       <LinearGradient colors={destructive ? ramps.red : ramps.violet} style={styles.tile}>
         <Icon name={icon} size={18} />
       </LinearGradient>
-      <View style={styles.grow}>{children ?? <Text color={destructive ? 'loss' : 'text'}>{label}</Text>}</View>
+      <View style={styles.grow}>
+        {children ?? <Text color={destructive ? 'loss' : 'text'}>{label}</Text>}
+      </View>
       {value ? (
         <Text variant="detail" color="muted" numberOfLines={1} style={styles.menuValue}>
           {value}
@@ -103,7 +111,13 @@ export function MenuRow({ icon, label, value, destructive, children, ...press }:
 
 const styles = StyleSheet.create({
   divider: { height: StyleSheet.hairlineWidth, backgroundColor: colors.hairline },
-  detail: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, minHeight: 28 },
+  detail: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    minHeight: 28,
+  },
   figures: {
     flexGrow: 1,
     flexShrink: 1,

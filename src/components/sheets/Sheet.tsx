@@ -32,7 +32,13 @@ export interface SheetProps {
 }
 
 const Scrim = (props: BottomSheetBackdropProps): ReactNode => (
-  <BottomSheetBackdrop {...props} accessible={false} opacity={0.72} appearsOnIndex={0} disappearsOnIndex={-1} />
+  <BottomSheetBackdrop
+    {...props}
+    accessible={false}
+    opacity={0.72}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+  />
 );
 const Panel = ({ style }: BottomSheetBackgroundProps): ReactNode => <View style={[style, styles.panel]} />;
 const Grip = (): ReactNode => <View style={styles.grip} />;

@@ -17,7 +17,13 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
     <NativeText
       maxFontSizeMultiplier={MAX_SCALE[variant] ?? 2}
       {...props}
-      style={[styles.base, textStyles[variant], { color: colors[color] }, align && { textAlign: align }, style]}
+      style={[
+        styles.base,
+        textStyles[variant],
+        { color: colors[color] },
+        align && { textAlign: align },
+        style,
+      ]}
     />
   );
 }

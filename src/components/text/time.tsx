@@ -36,7 +36,10 @@ export function momentOf(time: string | number): string {
   return format(time, isSameYear(time, Date.now()) ? 'd MMM, HH:mm' : 'd MMM yyyy, HH:mm');
 }
 
-export function TimeAgo({ time, ...props }: { readonly time: string } & ComponentProps<typeof Text>): ReactNode {
+export function TimeAgo({
+  time,
+  ...props
+}: { readonly time: string } & ComponentProps<typeof Text>): ReactNode {
   const now = useNow(MINUTE_MS);
   return (
     <Text variant="caption" color="muted" {...props}>
