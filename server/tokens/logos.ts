@@ -19,7 +19,6 @@ import UNI from '@web3icons/core/svgs/tokens/background/UNI.svg.js';
 import USDC from '@web3icons/core/svgs/tokens/background/USDC.svg.js';
 import USDT from '@web3icons/core/svgs/tokens/background/USDT.svg.js';
 import WBTC from '@web3icons/core/svgs/tokens/background/WBTC.svg.js';
-import XRP from '@web3icons/core/svgs/tokens/background/XRP.svg.js';
 
 import type { NetworkId } from '@core/networks';
 import { tokenIdOf } from '@core/token-id';
@@ -49,7 +48,7 @@ const IMAGES = new Map(
     USDC,
     USDT,
     WBTC,
-    XRP,
+
     cbBTC: BTC,
     BTCB: BTC,
   }),

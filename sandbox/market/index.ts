@@ -1,0 +1,2 @@
+export { seedPriceHistory } from './history';
+export { startSampleTraders } from './traders';
