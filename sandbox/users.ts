@@ -47,7 +47,12 @@ export class SignUpRefusal extends Error {
   }
 }
 
-async function send<Reply>(url: string, method: string, body?: object, sessionToken?: string): Promise<Reply> {
+async function send<Reply>(
+  url: string,
+  method: string,
+  body?: object,
+  sessionToken?: string,
+): Promise<Reply> {
   const response = await fetch(url, {
     method,
     headers: {

@@ -32,7 +32,9 @@ export async function signIn(ctx: ServerContext, request: SignInRequest): Promis
       .returning();
     if (!row) throw accountGone();
     const expiresAt = new Date(createdAt.getTime() + SESSION_LIFETIME_MS);
-    await tx.insert(sessions).values({ userId: row.id, tokenHash: sha256Hex(sessionToken), createdAt, expiresAt });
+    await tx
+      .insert(sessions)
+      .values({ userId: row.id, tokenHash: sha256Hex(sessionToken), createdAt, expiresAt });
     return row;
   });
   // The country may have changed under the user's other devices.

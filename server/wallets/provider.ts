@@ -78,7 +78,8 @@ export function createWalletProvider(settings: {
       call(providerAccountSchema, '/accounts', { email, devicePublicKey }),
     device: (id, publicKey) => call(providerDeviceSchema, `${wallet(id)}/devices/${publicKey}`),
     async sign({ providerWalletId, ...request }) {
-      return (await call(providerSignedSchema, `${wallet(providerWalletId)}/signatures`, request)).transactions;
+      return (await call(providerSignedSchema, `${wallet(providerWalletId)}/signatures`, request))
+        .transactions;
     },
     allowExport: (id, request) => call(providerExportSchema, `${wallet(id)}/exports`, request),
   };

@@ -4,7 +4,13 @@ import { Button } from '@/components';
 import { useSandbox } from '@/integrations/server-config';
 
 /** The sandbox sends no real e-mail, so a screen that waits for a code leads to its mailbox. */
-export function MailboxLink({ email, on }: { readonly email: string; readonly on?: 'page' | 'card' }): ReactNode {
+export function MailboxLink({
+  email,
+  on,
+}: {
+  readonly email: string;
+  readonly on?: 'page' | 'card';
+}): ReactNode {
   const sandbox = useSandbox();
   if (!sandbox) return null;
   return (
