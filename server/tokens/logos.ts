@@ -1,3 +1,7 @@
+import base from '@web3icons/core/svgs/networks/background/base.svg.js';
+import bnb from '@web3icons/core/svgs/networks/background/binance-smart-chain.svg.js';
+import ethereum from '@web3icons/core/svgs/networks/background/ethereum.svg.js';
+import solana from '@web3icons/core/svgs/networks/background/solana.svg.js';
 import AAVE from '@web3icons/core/svgs/tokens/background/AAVE.svg.js';
 import BNB from '@web3icons/core/svgs/tokens/background/BNB.svg.js';
 import BTC from '@web3icons/core/svgs/tokens/background/BTC.svg.js';
@@ -54,6 +58,10 @@ const IMAGES = new Map(
   }),
 );
 
+const NETWORK_IMAGES = new Map(
+  Object.entries({ solana, ethereum, base, bnb } satisfies Record<NetworkId, string>),
+);
+
 /** Only a reviewed network and contract gets a logo, so a look-alike cannot borrow one by its symbol. */
 const URLS = new Map(
   shipped.tokens
@@ -68,6 +76,8 @@ export function logoUrlOf(tokenId: string): string | null {
   return URLS.get(tokenId) ?? null;
 }
 
+/** A token's logo by its symbol, or a network's by its id. */
 export function logoImage(fileName: string): string | undefined {
-  return IMAGES.get(fileName.replace(/\.svg$/, ''));
+  const name = fileName.replace(/\.svg$/, '');
+  return IMAGES.get(name) ?? NETWORK_IMAGES.get(name);
 }

@@ -1,0 +1,88 @@
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Text, Touch, type IconName } from '@/components';
+import { useMe } from '@/features/account';
+import { useOnline } from '@/integrations/connection';
+import { colors, radius, space } from '@/theme';
+
+import { BLOCK_REASONS, useTradingBlock } from '../hooks/trading-block';
+
+interface Action {
+  readonly label: string;
+  readonly icon: IconName;
+  readonly href: Href;
+}
+
+const ACTIONS = {
+  swap: { label: 'Swap', icon: 'swap-horizontal', href: '/swap' },
+  receive: { label: 'Receive', icon: 'arrow-down', href: '/receive' },
+  withdraw: { label: 'Withdraw', icon: 'arrow-up', href: '/withdraw' },
+  export: { label: 'Export keys', icon: 'key-outline', href: '/export-keys' },
+} as const satisfies Record<string, Action>;
+
+type ActionName = keyof typeof ACTIONS;
+
+/** Region and suspension never close Withdraw or Export, so that funds can always be reached. */
+export function WalletActions({ names }: { readonly names: readonly ActionName[] }): ReactNode {
+  const block = useTradingBlock();
+  const isOnline = useOnline();
+  const isOpen: Record<ActionName, boolean> = {
+    swap: block === null,
+    receive: useMe().data?.regionAllowed !== false,
+    withdraw: isOnline,
+    export: isOnline,
+  };
+
+  return (
+    <View style={styles.group}>
+      <View style={styles.row}>
+        {names.map((name) => {
+          const { label, icon, href } = ACTIONS[name];
+          return (
+            <Touch
+              key={name}
+              aria-label={label}
+              testID={`wallet-${name}`}
+              disabled={!isOpen[name]}
+              onPress={() => router.push(href)}
+              style={[styles.tile, name === 'swap' && styles.leading, !isOpen[name] && styles.closed]}
+            >
+              <Icon name={icon} color={name === 'swap' ? 'text' : 'lavender'} />
+              <Text variant="caption" align="center">
+                {label}
+              </Text>
+            </Touch>
+          );
+        })}
+      </View>
+      {block && (
+        <Text variant="caption" color="secondary" aria-live="polite" testID="trading-block">
+          {BLOCK_REASONS[block]}
+          {block === 'region' && '. You can still withdraw USDC, or export your keys to reach other tokens.'}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: space.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  tile: {
+    flexGrow: 1,
+    minWidth: 62,
+    minHeight: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    padding: space.xxs,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radius.md,
+    backgroundColor: colors.raised,
+  },
+  leading: { borderColor: colors.violetFill, backgroundColor: colors.violetFill },
+  closed: { opacity: 0.4 },
+});
