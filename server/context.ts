@@ -4,6 +4,7 @@ import type { ServerEvent } from '@core/api/events';
 import type { NetworkId } from '@core/networks';
 
 import type { Chain } from './chains/chain';
+import type { Config } from './config';
 import type { Database } from './db/database';
 import type { TradeRow } from './db/schema/trading';
 import type { TokenDirectory } from './tokens/directory';
@@ -22,6 +23,8 @@ export interface Events {
   /** A short message between server processes, this one included. */
   signal(topic: string, payload: string): Promise<void>;
   onSignal(topic: string, listener: (payload: string) => void): void;
+  /** Runs after a gap in which signals may have been missed, such as a database restart. */
+  onGap(listener: () => void): void;
 }
 
 export interface Jobs {
@@ -55,6 +58,7 @@ export interface Hooks {
 
 /** What an area's services are given. */
 export interface ServerContext {
+  readonly config: Config;
   readonly db: Database;
   readonly now: () => Date;
   readonly log: Logger;

@@ -1,4 +1,4 @@
-import type { AppConfig } from '@core/api/config';
+import type { PublicSettings } from '@core/api/config';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { api, serverUrl, type QueryParams } from './api';
@@ -6,13 +6,13 @@ import { openLink } from './open-link';
 
 export const serverConfigQuery = queryOptions({
   queryKey: ['config'],
-  queryFn: ({ signal }) => api.get<AppConfig>('/config', { signal }),
+  queryFn: ({ signal }) => api.get<PublicSettings>('/config', { signal }),
   meta: { keptOffline: true, isPublic: true },
   gcTime: Infinity,
   staleTime: 5 * 60_000,
 });
 
-export function useServerConfig(): AppConfig | undefined {
+export function useServerConfig(): PublicSettings | undefined {
   return useQuery(serverConfigQuery).data;
 }
 
