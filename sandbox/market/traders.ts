@@ -7,7 +7,7 @@ import type { LocalChain } from '../local-chain';
 import { type Noise, seededNoise } from './random';
 import { isSteady } from './steady';
 
-/** At most two moves fall within a quote's life, which together stay well inside a slippage of 1%. */
+/** The moves between a quote and its signature together stay inside a slippage of 1%. */
 export const MOVE_EVERY_MS = 20_000;
 export const MOVE_PERCENT = { min: 0.02, typical: 0.1, max: 0.15 } as const;
 /** The share of the traders' own drift that each move takes back. */

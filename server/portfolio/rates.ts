@@ -1,5 +1,4 @@
 import type { Rates } from '@core/api/portfolio';
-import type { NetworkId } from '@core/networks';
 
 import type { ServerContext } from '../context';
 import { exchangeRates } from '../db/schema/tokens';
@@ -9,16 +8,10 @@ import { decimalOrNull } from './holdings';
 /** A currency feed answers at least once a day, however still the rate is. */
 export const RATE_FRESH_MS = 26 * 60 * 60_000;
 
-export interface RateFeed {
-  readonly currency: string;
-  readonly networkId: NetworkId;
-  readonly address: string;
-}
-
 /** Resolves true when every feed answered. One that fails keeps its last answer until that is stale. */
-export async function sampleRates(ctx: ServerContext, feeds: readonly RateFeed[]): Promise<boolean> {
+export async function sampleRates(ctx: ServerContext): Promise<boolean> {
   const answered = await Promise.all(
-    feeds.map(async ({ currency, networkId, address }) => {
+    ctx.config.rateFeeds.map(async ({ currency, networkId, address }) => {
       try {
         const rate = await ctx.chains[networkId].readRateFeed?.(address);
         if (!rate || rate.usdPerUnit <= 0n) throw new Error('The feed gave no positive rate.');
@@ -36,10 +29,10 @@ export async function sampleRates(ctx: ServerContext, feeds: readonly RateFeed[]
   return answered.every(Boolean);
 }
 
-export async function readRates(ctx: ServerContext, feeds: readonly RateFeed[]): Promise<Rates> {
+export async function readRates(ctx: ServerContext): Promise<Rates> {
   const stored = await ctx.db.select().from(exchangeRates);
   const oldest = new Date(ctx.now().getTime() - RATE_FRESH_MS);
-  const others = feeds.map(({ currency }) => {
+  const others = ctx.config.rateFeeds.map(({ currency }) => {
     const rate = stored.find((row) => row.currency === currency && row.updatedAt >= oldest);
     return { currency, perUsd: decimalOrNull(rate ? (ONE_DOLLAR * ONE_DOLLAR) / rate.usdPerUnit : null) };
   });

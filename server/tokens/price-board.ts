@@ -22,6 +22,12 @@ export interface PriceBoard {
   accept(snapshot: PriceSnapshotRow): void;
 }
 
+/** A snapshot from far in the future came from a wrong clock, and must not freeze prices until then. */
+export function isOvertaken(snapshot: PriceSnapshotRow, by: PriceSnapshotRow | undefined): boolean {
+  const lead = by ? by.sampledAt.getTime() - snapshot.sampledAt.getTime() : 0;
+  return lead > 0 && lead <= PRICE_FRESH_MS;
+}
+
 export function createPriceBoard(now: () => Date): PriceBoard {
   const snapshots = new Map<NetworkId, PriceSnapshotRow>();
   return {
@@ -30,13 +36,13 @@ export function createPriceBoard(now: () => Date): PriceBoard {
       if (tokenId === usdcIdOf(networkId)) return { usd: ONE_DOLLAR, dayAgoUsd: ONE_DOLLAR };
       const snapshot = snapshots.get(networkId);
       const stored = snapshot?.prices[tokenId];
-      if (!stored || now().getTime() - snapshot.sampledAt.getTime() > PRICE_FRESH_MS) return null;
+      if (!stored || Math.abs(now().getTime() - snapshot.sampledAt.getTime()) > PRICE_FRESH_MS) return null;
       const [usd, dayAgoUsd] = stored;
       return { usd: BigInt(usd), dayAgoUsd: dayAgoUsd === null ? null : BigInt(dayAgoUsd) };
     },
     accept(snapshot) {
       const held = snapshots.get(snapshot.networkId);
-      if (!held || held.sampledAt <= snapshot.sampledAt) snapshots.set(snapshot.networkId, snapshot);
+      if (!isOvertaken(snapshot, held)) snapshots.set(snapshot.networkId, snapshot);
     },
   };
 }

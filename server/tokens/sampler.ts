@@ -12,6 +12,7 @@ import {
   type StoredPrices,
 } from '../db/schema/tokens';
 import { mergeCandles, pricesDayAgo } from './candles';
+import { isOvertaken } from './price-board';
 
 /** Tells every process that a network, the payload, has a new snapshot. */
 export const PRICES_SIGNAL = 'prices';
@@ -49,7 +50,7 @@ async function storeSnapshot(tx: Database, snapshot: PriceSnapshotRow): Promise<
     .from(priceSnapshots)
     .where(eq(priceSnapshots.networkId, snapshot.networkId))
     .for('update');
-  if (previous && previous.sampledAt > snapshot.sampledAt) return;
+  if (isOvertaken(snapshot, previous)) return;
   await tx
     .insert(priceSnapshots)
     .values(snapshot)
@@ -65,7 +66,8 @@ function changedCandles(snapshot: PriceSnapshotRow, previous: PriceSnapshotRow |
   const { networkId, prices, sampledAt } = snapshot;
   return CHART_RANGES.flatMap((range) => {
     const start = candleStart(range, sampledAt);
-    const written = previous && previous.sampledAt >= start ? previous.prices : {};
+    const isSameCandle = previous && candleStart(range, previous.sampledAt).getTime() === start.getTime();
+    const written = isSameCandle ? previous.prices : {};
     return Object.entries(prices)
       .filter(([tokenId, [price]]) => written[tokenId]?.[0] !== price)
       .map(([tokenId, [text]]) => {
