@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { TRADE_KINDS, TRADE_PURPOSES, TRADE_STATUSES } from '../trade-states';
-import { decimalSchema, networkIdSchema, pageQuerySchema, timeSchema } from './common';
+import { decimalSchema, networkIdSchema, PAGE_SIZE, pageQuerySchema, timeSchema } from './common';
 import { leftoverSchema } from './quotes';
 import { stampSchema } from './stamp';
 import { tokenSchema } from './token';
@@ -82,3 +82,5 @@ export const tradeSchema = z.object({
   settledAt: timeSchema.nullable(),
 });
 export type Trade = z.infer<typeof tradeSchema>;
+
+export const noticesSeenSchema = z.object({ tradeIds: z.array(z.uuid()).max(PAGE_SIZE.max) });

@@ -1,0 +1,44 @@
+import type { Outcome } from '../../chains/chain';
+import type { ServerContext } from '../../context';
+import type { TradeRow } from '../../db/schema/trading';
+import { networkCostWorth } from '../dollars';
+import { presentLeftover } from '../leftover';
+import { announceTrade, moveTrade } from './move-trade';
+
+export type FinalOutcome = Exclude<Outcome, { state: 'unseen' | 'confirming' }>;
+
+/** Records the chain's last word on a trade, with the amounts from its receipts. */
+export async function settleTrade(ctx: ServerContext, trade: TradeRow, outcome: FinalOutcome): Promise<void> {
+  const result =
+    outcome.state === 'succeeded'
+      ? ({
+          status: 'confirmed',
+          ending: null,
+          amountOut: outcome.amountOut,
+          feeAmount: outcome.fee,
+          leftover: presentLeftover(ctx, outcome.leftover),
+        } as const)
+      : ({ status: 'failed', ending: outcome.ending, feeAmount: 0n } as const);
+  const isSponsored = trade.sponsorOutlay !== null;
+
+  const settled = await ctx.db.transaction(async (tx) => {
+    const row = await moveTrade(tx, trade, {
+      ...result,
+      watched: false,
+      networkCost: outcome.networkCost,
+      networkCostUsd: networkCostWorth(ctx, trade.networkId, outcome.networkCost, outcome.repaid),
+      gasAdvance: isSponsored ? outcome.advance : null,
+      repayment: isSponsored ? outcome.repaid : null,
+      settledAt: ctx.now(),
+    });
+    if (row?.status === 'confirmed') for (const hook of ctx.hooks.tradeConfirmed) await hook(tx, row);
+    return row;
+  });
+  if (settled) await announceTrade(ctx, settled);
+}
+
+/** The trade reads `failed` but stays watched, so that it is corrected if it lands. */
+export async function timeOutTrade(ctx: ServerContext, trade: TradeRow): Promise<void> {
+  const row = await moveTrade(ctx.db, trade, { status: 'failed', ending: 'timeout', feeAmount: 0n });
+  if (row) await announceTrade(ctx, row);
+}
