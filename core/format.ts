@@ -32,7 +32,7 @@ function withCurrency({ sign, digits }: Figure, currency: string): string {
 }
 
 /** A token amount to seven significant digits, or whole with `exact`. USDC always shows its cents. */
-export function formatAmount(decimal: string, symbol = '', options: { exact?: boolean } = {}): string {
+export function formatTokens(decimal: string, symbol = '', options: { exact?: boolean } = {}): string {
   const { sign, digits } = cut(decimal, options.exact ? Infinity : 7, symbol === 'USDC' ? 2 : 0);
   return `${sign}${digits} ${symbol}`.trimEnd();
 }

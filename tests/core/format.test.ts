@@ -1,15 +1,15 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { formatAmount, formatFiat, formatPercent, formatPrice } from '@core/format';
+import { formatTokens, formatFiat, formatPercent, formatPrice } from '@core/format';
 import { fromDecimal, toDecimal } from '@core/money';
 
 it.each([
-  [formatAmount('1', 'USDC'), '1.00 USDC'],
-  [formatAmount('0.99999999', 'ETH'), '0.9999999 ETH'],
-  [formatAmount('123456789.987', 'PEPE'), '123,456,789 PEPE'],
-  [formatAmount('0.000000000262783357', 'ETH', { exact: true }), '0.000000000262783357 ETH'],
-  [formatAmount('0'), '0'],
+  [formatTokens('1', 'USDC'), '1.00 USDC'],
+  [formatTokens('0.99999999', 'ETH'), '0.9999999 ETH'],
+  [formatTokens('123456789.987', 'PEPE'), '123,456,789 PEPE'],
+  [formatTokens('0.000000000262783357', 'ETH', { exact: true }), '0.000000000262783357 ETH'],
+  [formatTokens('0'), '0'],
   [formatFiat('1234.569'), '$1,234.56'],
   [formatFiat('0.0579'), '$0.05'],
   [formatFiat('0.000417'), '$0.00041'],
@@ -29,7 +29,7 @@ it('never shows more than the amount, nor zero for something', () => {
   fc.assert(
     fc.property(fc.bigInt(1n, 10n ** 30n), (amount) => {
       const decimal = toDecimal(amount, 18);
-      for (const text of [formatAmount(decimal), formatFiat(decimal), formatPrice(decimal)]) {
+      for (const text of [formatTokens(decimal), formatFiat(decimal), formatPrice(decimal)]) {
         const shown = fromDecimal(text.replace(/[$,]/g, ''), 18);
         expect(shown > 0n && shown <= amount).toBe(true);
       }

@@ -4,7 +4,7 @@ import type { Quote } from '@core/api/quotes';
 import type { Token } from '@core/api/token';
 import type { TradedToken } from '@core/api/trades';
 import { intentOf } from '@core/checks/quote-intent';
-import { formatAmount } from '@core/format';
+import { formatTokens } from '@core/format';
 import { fromDecimal, IMPACT_BPS, USD_DECIMALS } from '@core/money';
 import { NETWORKS } from '@core/networks';
 import { nativeIdOf } from '@core/token-id';
@@ -149,7 +149,7 @@ async function requireFunds(
     fromDecimal(quote.sponsorship?.repayment ?? '0', from.decimals);
   const shortfall = findShortfall(ctx, { from, spend, nativeNeeded, balances });
   if (!shortfall) return;
-  const missing = formatAmount(shortfall.missing, shortfall.kind === 'gas' ? nativeSymbol : from.symbol, {
+  const missing = formatTokens(shortfall.missing, shortfall.kind === 'gas' ? nativeSymbol : from.symbol, {
     exact: true,
   });
   throw new ApiError(422, `insufficient_${shortfall.kind}`, `You need ${missing} more on ${name}.`);

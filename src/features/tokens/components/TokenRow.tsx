@@ -1,6 +1,6 @@
 import type { Holding } from '@core/api/portfolio';
 import type { Token } from '@core/api/token';
-import { formatAmount, formatPercent } from '@core/format';
+import { formatTokens, formatPercent } from '@core/format';
 import { NETWORKS } from '@core/networks';
 import { usdcIdOf } from '@core/token-id';
 import { memo, type ReactNode } from 'react';
@@ -74,7 +74,7 @@ export const TokenRow = memo(function TokenRow({
 
 function describeAmount({ token, amount }: Holding): string {
   if (amount === null) return UNAVAILABLE;
-  return formatAmount(amount, token.symbol) + (token.id === usdcIdOf('bnb') ? ' · Binance-pegged' : '');
+  return formatTokens(amount, token.symbol) + (token.id === usdcIdOf('bnb') ? ' · Binance-pegged' : '');
 }
 
 /** One line of a searched list: a section's heading or a token. */

@@ -1,5 +1,5 @@
 import type { Trade } from '@core/api/trades';
-import { formatAmount } from '@core/format';
+import { formatTokens } from '@core/format';
 import { NETWORKS } from '@core/networks';
 import { isInFlight } from '@core/trade-states';
 import { useEffect, useRef } from 'react';
@@ -57,6 +57,6 @@ function useDepositNotices(): (deposit: Trade) => void {
 
 function describeDeposits([first, ...others]: readonly Trade[]): string {
   if (!first || others.length > 0) return `Received ${others.length + 1} USDC deposits. See them in Wallet.`;
-  const amount = formatAmount(first.amountOut ?? first.amountIn, first.toToken.symbol);
+  const amount = formatTokens(first.amountOut ?? first.amountIn, first.toToken.symbol);
   return `Received ${amount} on ${NETWORKS[first.networkId].name}`;
 }

@@ -1,0 +1,51 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { text } from 'node:stream/consumers';
+
+export interface Call {
+  path: string;
+  /** The JSON-RPC methods in the request, batched or not. */
+  methods: string[];
+  body: string;
+}
+
+/** An answer to give, or `hang-up` to close the connection with none. */
+export type Answer = { status: number; body: string } | 'hang-up';
+export type Fault = (call: Call, forward: () => Promise<Answer>) => Promise<Answer> | Answer;
+
+export const isBroadcast = ({ methods }: Call) =>
+  methods.includes('eth_sendRawTransaction') || methods.includes('sendTransaction');
+
+/** Stands between the server and a node or the provider on loopback. Set `fault` to meddle with calls. */
+export async function startFaultProxy(target: string) {
+  const server = createServer(async (request, response) => {
+    const body = await text(request).catch(() => '');
+    const path = request.url;
+    const forward = async (): Promise<Answer> => {
+      const { authorization } = request.headers;
+      const reply = await fetch(new URL(path, target), {
+        method: request.method,
+        headers: { 'content-type': 'application/json', ...(authorization && { authorization }) },
+        body: body || undefined,
+      });
+      return { status: reply.status, body: await reply.text() };
+    };
+    const methods = [...body.matchAll(/"method":"(\w+)"/g)].map(([, method]) => method);
+    const answer = await Promise.resolve()
+      .then(() => (proxy.fault ? proxy.fault({ path, methods, body }, forward) : forward()))
+      .catch(() => 'hang-up' as const);
+    if (answer === 'hang-up') response.destroy();
+    else response.writeHead(answer.status, { 'content-type': 'application/json' }).end(answer.body);
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  const proxy = {
+    url: `http://127.0.0.1:${server.address().port}`,
+    fault: null as Fault | null,
+    stop() {
+      server.closeAllConnections();
+      server.close();
+    },
+  };
+  return proxy;
+}
