@@ -14,7 +14,12 @@ export class ApiRefusal extends Error {
 }
 
 /** One JSON call, made as any outside client would make it. */
-export async function callApi<Reply>(url: string, method: string, body?: object, sessionToken?: string): Promise<Reply> {
+export async function callApi<Reply>(
+  url: string,
+  method: string,
+  body?: object,
+  sessionToken?: string,
+): Promise<Reply> {
   const response = await fetch(url, {
     method,
     headers: {

@@ -29,7 +29,10 @@ export interface Trader {
   swap(request: SwapQuoteRequest): Promise<Trade>;
 }
 
-export function createTrader(baseUrl: string, user: Pick<SandboxUser, 'sessionToken' | 'wallets' | 'deviceKey'>): Trader {
+export function createTrader(
+  baseUrl: string,
+  user: Pick<SandboxUser, 'sessionToken' | 'wallets' | 'deviceKey'>,
+): Trader {
   const call = <Reply>(path: string, body?: object): Promise<Reply> =>
     callApi(`${baseUrl}/api${path}`, body ? 'POST' : 'GET', body, user.sessionToken);
   const addressOn = ({ networkId }: Quote | Trade): string => user.wallets[NETWORKS[networkId].chainFamily];
@@ -40,13 +43,23 @@ export function createTrader(baseUrl: string, user: Pick<SandboxUser, 'sessionTo
     async open(quote) {
       const trade = await call<Trade>('/trades', { quoteId: quote.id, acknowledged: true });
       const { signing } = trade;
-      if (signing) checkTransactions(intentOf(quote, addressOn(quote)), signing.transactions, new Date(signing.serverTime));
+      if (signing)
+        checkTransactions(
+          intentOf(quote, addressOn(quote)),
+          signing.transactions,
+          new Date(signing.serverTime),
+        );
       return trade;
     },
     async sign(trade) {
       const { id, networkId, signing } = trade;
       if (!signing) return trade;
-      const subject = { purpose: 'sign', address: addressOn(trade), networkId, transactions: signing.transactions } as const;
+      const subject = {
+        purpose: 'sign',
+        address: addressOn(trade),
+        networkId,
+        transactions: signing.transactions,
+      } as const;
       return call(`/trades/${id}/sign`, { stamp: makeStamp(user.deviceKey, subject, signing.expiresAt) });
     },
     read: (tradeId) => call(`/trades/${tradeId}`),

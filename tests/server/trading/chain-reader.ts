@@ -15,15 +15,29 @@ export function chainReader(chain: Pick<LocalChain, 'networkId' | 'rpcUrl'>) {
       if (!isSolana) {
         return contract === 'native'
           ? client.getBalance({ address: owner })
-          : client.readContract({ address: contract, abi: erc20Abi, functionName: 'balanceOf', args: [owner] });
+          : client.readContract({
+              address: contract,
+              abi: erc20Abi,
+              functionName: 'balanceOf',
+              args: [owner],
+            });
       }
       if (contract === 'native') return BigInt((await rpc('getBalance', owner)).value);
-      const { value } = await rpc('getTokenAccountsByOwner', owner, { mint: contract }, { encoding: 'base64' });
-      return value.reduce((sum, { account }) => sum + Buffer.from(account.data[0], 'base64').readBigUInt64LE(64), 0n);
+      const { value } = await rpc(
+        'getTokenAccountsByOwner',
+        owner,
+        { mint: contract },
+        { encoding: 'base64' },
+      );
+      return value.reduce(
+        (sum, { account }) => sum + Buffer.from(account.data[0], 'base64').readBigUInt64LE(64),
+        0n,
+      );
     },
     async result(hash: string): Promise<'succeeded' | 'reverted' | 'absent'> {
       if (isSolana) {
-        const [status] = (await rpc('getSignatureStatuses', [hash], { searchTransactionHistory: true })).value;
+        const [status] = (await rpc('getSignatureStatuses', [hash], { searchTransactionHistory: true }))
+          .value;
         return !status ? 'absent' : status.err ? 'reverted' : 'succeeded';
       }
       const receipt = await rpc('eth_getTransactionReceipt', hash);
