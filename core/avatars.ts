@@ -57,7 +57,7 @@ const MOUTHS = [
 
 /** A small character chosen by the user's id, back to front. The app and the public page both draw it. */
 export function avatarLayers(userId: string): AvatarLayer[] {
-  const pick = <Part>(parts: readonly [Part, ...Part[]], slot: number): Part =>
+  const pick = <Parts extends readonly [unknown, ...unknown[]]>(parts: Parts, slot: number): Parts[number] =>
     parts[Number.parseInt(userId.replaceAll('-', '').slice(slot * 2, slot * 2 + 2), 16) % parts.length] ??
     parts[0];
   const { ground, body, trim } = pick(PALETTES, 0);

@@ -1,9 +1,33 @@
 export const STANCES = ['bullish', 'bearish', 'neutral'] as const;
 export type Stance = (typeof STANCES)[number];
 
-export interface Mention {
-  readonly handle: string;
-  readonly userId: string;
+export const STANCE_LABELS: Readonly<Record<Stance, string>> = {
+  bullish: 'Bullish',
+  bearish: 'Bearish',
+  neutral: 'Neutral',
+};
+
+export interface AuthorPosition {
+  readonly held: boolean | null;
+  readonly since: 'sold' | 'reduced' | null;
+}
+
+const SINCE_WORDS = { sold: 'Has sold since', reduced: 'Holds less now' } as const;
+
+/** What a post says of its author's stake, in the app and on the public page alike. */
+export function describePosition(position: AuthorPosition | null): string {
+  if (!position) return 'Position not shared';
+  const { held, since } = position;
+  const then =
+    held === null ? 'Holding unknown when posting' : `${held ? 'Held' : 'Did not hold'} when posting`;
+  if (since) return `${then} · ${SINCE_WORDS[since]}`;
+  return held ? `${then} · No sale seen` : then;
+}
+
+/** Which way a change in percent went. No change is neither a gain nor a loss. */
+export function trendOf(change: string): 'gain' | 'loss' | 'flat' {
+  if (!/[1-9]/.test(change)) return 'flat';
+  return change.startsWith('-') ? 'loss' : 'gain';
 }
 
 /** Not after a letter or a slash, so that e-mail addresses and links mention nobody. */

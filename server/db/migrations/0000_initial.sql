@@ -166,7 +166,7 @@ CREATE TABLE "feed_items" (
 	"text" text DEFAULT '' NOT NULL,
 	"token_id" text,
 	"stance" text,
-	"mentions" jsonb,
+	"mentioned_ids" uuid[],
 	"price_usd" numeric(78, 0),
 	"held_amount" numeric(78, 0),
 	"reduced" boolean DEFAULT false NOT NULL,

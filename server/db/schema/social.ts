@@ -5,7 +5,6 @@ import {
   customType,
   index,
   integer,
-  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -14,7 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import type { Mention, Stance } from '../../../core/post-rules';
+import type { Stance } from '../../../core/post-rules';
 import { baseUnits, INSTANT } from '../columns';
 import { users } from './accounts';
 
@@ -40,7 +39,7 @@ export const feedItems = pgTable(
     tokenId: text(),
     stance: text().$type<Stance>(),
     /** Resolved when posted, so that a link cannot pass to whoever takes the handle next. */
-    mentions: jsonb().$type<Mention[]>(),
+    mentionedIds: uuid().array(),
     /** The token's price at the time, with `USD_DECIMALS`. */
     priceUsd: baseUnits(),
     /** The author's balance when posting: zero for dust, null if it could not be read. Never shown. */
