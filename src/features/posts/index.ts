@@ -1,0 +1,3 @@
+export { ItemList } from './components/ItemList';
+export { TokenPosts } from './components/TokenPosts';
+export { useAuthorItems } from './hooks/items';

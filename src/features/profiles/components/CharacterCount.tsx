@@ -1,0 +1,28 @@
+import { countCharacters, type TextLimit } from '@core/text';
+import type { ReactNode } from 'react';
+
+import { Text } from '@/components';
+
+const NEARLY_FULL = 0.9;
+
+interface Props {
+  /** Cleaned, as the server will count it. */
+  readonly text: string;
+  readonly limit: TextLimit;
+  readonly testID?: string;
+}
+
+export function CharacterCount({ text, limit: { max }, testID }: Props): ReactNode {
+  const count = countCharacters(text);
+  const color = count > max ? 'loss' : count >= max * NEARLY_FULL ? 'caution' : 'muted';
+  return (
+    <Text
+      variant="caption"
+      color={color}
+      accessibilityLabel={`${count} of ${max} characters`}
+      testID={testID}
+    >
+      {count}/{max}
+    </Text>
+  );
+}
