@@ -7,6 +7,9 @@ export const STANCE_LABELS: Readonly<Record<Stance, string>> = {
   neutral: 'Neutral',
 };
 
+/** The week's split counts this many of the latest voters, so that its cost has a ceiling. */
+export const MAX_VOTES_COUNTED = 500;
+
 export interface AuthorPosition {
   readonly held: boolean | null;
   readonly since: 'sold' | 'reduced' | null;

@@ -1,6 +1,6 @@
 import { and, count, desc, eq, gt, isNotNull, lte, sql } from 'drizzle-orm';
 
-import type { Stance } from '@core/post-rules';
+import { MAX_VOTES_COUNTED, type Stance } from '@core/post-rules';
 
 import type { Database } from '../db/database';
 import { users } from '../db/schema/accounts';
@@ -8,9 +8,6 @@ import { feedItems, votes } from '../db/schema/social';
 import { visibleTo } from '../visibility';
 
 const VOTE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
-
-/** The split counts this many of the latest voters, so that its cost has a ceiling. */
-export const MAX_VOTES_COUNTED = 1_000;
 
 const oldestCounted = (now: Date): Date => new Date(now.getTime() - VOTE_LIFETIME_MS);
 

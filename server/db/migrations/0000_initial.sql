@@ -319,7 +319,7 @@ CREATE INDEX "reports_status_due_at_id_index" ON "reports" USING btree ("status"
 CREATE INDEX "reports_target_id_index" ON "reports" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "staff_actions_report_id_index" ON "staff_actions" USING btree ("report_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "feed_items_seq_index" ON "feed_items" USING btree ("seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "feed_items_seq_index" ON "feed_items" USING btree ("seq") WHERE "feed_items"."seq" > 0;--> statement-breakpoint
 CREATE INDEX "feed_items_author_id_seq_kind_index" ON "feed_items" USING btree ("author_id","seq","kind");--> statement-breakpoint
 CREATE INDEX "feed_items_token_id_seq_index" ON "feed_items" USING btree ("token_id","seq") WHERE "feed_items"."kind" = 'post' and "feed_items"."token_id" is not null;--> statement-breakpoint
 CREATE INDEX "feed_items_token_id_stance_seq_index" ON "feed_items" USING btree ("token_id","stance","seq") WHERE "feed_items"."kind" = 'post' and "feed_items"."token_id" is not null;--> statement-breakpoint

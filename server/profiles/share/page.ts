@@ -1,4 +1,4 @@
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { formatDistance } from 'date-fns/formatDistance';
 import { html, raw } from 'hono/html';
 
 import type { FeedItem, Post } from '@core/api/posts';
@@ -55,11 +55,11 @@ function tokenStrip({ token, priceThenUsd, changeSince }: Post): Markup | null {
 }
 
 function take(post: Post, now: Date): Markup {
-  const age = formatDistanceStrict(post.createdAt, now);
+  const age = formatDistance(post.createdAt, now, { addSuffix: true });
   return html`<article>
     <p class="line">
       ${post.stance && html`<span class="tag ${post.stance}">${STANCE_LABELS[post.stance]}</span>`}
-      <small><time datetime="${post.createdAt}">${age} ago</time></small>
+      <small><time datetime="${post.createdAt}">${age}</time></small>
     </p>
     <p class="prose" dir="auto">${post.text}</p>
     ${tokenStrip(post)} ${post.token && html`<small>${describePosition(post.position)}</small>`}

@@ -1,3 +1,4 @@
+import { MAX_VOTES_COUNTED } from '@core/post-rules';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,7 +18,8 @@ export function WeekSplit({ tokenId }: { readonly tokenId: string }): ReactNode 
       </Text>
     );
   }
-  const { bullish, bearish } = data;
+  const { bullish, bearish, neutral } = data;
+  const isCapped = bullish + bearish + neutral >= MAX_VOTES_COUNTED;
   return (
     <View testID="stance-split" style={styles.split}>
       <View style={styles.sides}>
@@ -33,7 +35,7 @@ export function WeekSplit({ tokenId }: { readonly tokenId: string }): ReactNode 
         {bearish > 0 && <View style={[styles.share, { flex: bearish, backgroundColor: colors.loss }]} />}
       </View>
       <Text variant="caption" color="muted">
-        Past 7 days, one vote for each author
+        {isCapped ? `The latest ${MAX_VOTES_COUNTED} votes` : 'Past 7 days'}, one vote for each author
       </Text>
     </View>
   );
