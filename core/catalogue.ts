@@ -11,6 +11,8 @@ export interface CatalogueEntry {
   readonly isTokenizedStock: boolean;
   /** Pools that pair the token with USDC or the native token, beyond those a venue's rules derive. */
   readonly pools: readonly string[];
+  /** One of the logos that ship with the server. Without one the app draws a monogram. */
+  readonly logo?: string | undefined;
 }
 
 export interface ListedToken extends CatalogueEntry {

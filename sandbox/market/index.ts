@@ -1,2 +1,3 @@
 export { seedPriceHistory } from './history';
 export { startSampleTraders } from './traders';
+export { withSampleLogo } from './logos';

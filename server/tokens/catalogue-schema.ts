@@ -6,6 +6,8 @@ import type { CatalogueEntry } from '@core/catalogue';
 import { NETWORK_IDS, NETWORKS, type NetworkId } from '@core/networks';
 import { NATIVE } from '@core/token-id';
 
+import { LOGO_NAMES } from './logos';
+
 export const CATALOGUE_LIMITS = { tokens: 20_000, symbol: 16, name: 60, decimals: 36, pools: 8 } as const;
 
 const ADDRESS_RULES = {
@@ -47,6 +49,7 @@ const entrySchema = z
       .array(text, 'must be a list of addresses')
       .max(CATALOGUE_LIMITS.pools, `holds more than ${CATALOGUE_LIMITS.pools} pools`)
       .default([]),
+    logo: z.enum(LOGO_NAMES, `must be one of ${LOGO_NAMES.join(', ')}`).optional(),
   })
   .transform((entry, context): CatalogueEntry => {
     const network = NETWORKS[entry.networkId];

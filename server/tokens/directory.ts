@@ -5,7 +5,6 @@ import { NETWORK_IDS, NETWORKS, type NetworkId } from '@core/networks';
 import { NATIVE, tokenIdOf } from '@core/token-id';
 
 import { ApiError } from '../platform/api-error';
-import { logoUrlOf } from './logos';
 import { percentChange } from './percent-change';
 import { createPriceBoard, type PriceBoard } from './price-board';
 import { indexTokens, type SearchPage } from './search';
@@ -55,7 +54,7 @@ export function createTokenDirectory(catalogue: readonly CatalogueEntry[], now: 
       const token = find(id);
       return (token && prices.get(token.networkId, token.id)?.usd) ?? null;
     },
-    present({ id, networkId, contractAddress, symbol, name, decimals, isTokenizedStock }) {
+    present({ id, networkId, contractAddress, symbol, name, decimals, logo, isTokenizedStock }) {
       const price = prices.get(networkId, id);
       return {
         id,
@@ -64,7 +63,7 @@ export function createTokenDirectory(catalogue: readonly CatalogueEntry[], now: 
         symbol,
         name,
         decimals,
-        logoUrl: logoUrlOf(id),
+        logoUrl: logo ? `/logos/${logo}.svg` : null,
         priceUsd: price && toDecimal(price.usd, USD_DECIMALS),
         change24h: price && percentChange(price.dayAgoUsd, price.usd),
         isTokenizedStock,
@@ -87,7 +86,16 @@ function listNetwork(networkId: NetworkId, all: readonly ListedToken[]): ListedT
   const essentials = [
     { contractAddress: usdc.address, symbol: 'USDC', decimals: usdc.decimals },
     { contractAddress: NATIVE, symbol: nativeSymbol, decimals: nativeDecimals },
-  ].map((token) => withId({ ...token, networkId, name: token.symbol, isTokenizedStock: false, pools: [] }));
+  ].map((token) =>
+    withId({
+      ...token,
+      networkId,
+      name: token.symbol,
+      logo: token.symbol,
+      isTokenizedStock: false,
+      pools: [],
+    }),
+  );
   const listed = all.filter((token) => token.networkId === networkId && !token.isTokenizedStock);
   // A key keeps its first place in a map, and its last value.
   return [...new Map([...essentials, ...listed].map((token) => [token.id, token])).values()];

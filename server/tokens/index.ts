@@ -5,7 +5,7 @@ import { isNetworkId, NETWORK_IDS, type NetworkId } from '@core/networks';
 import type { ServerContext } from '../context';
 import type { Area } from '../area';
 import { pruneCandles } from './candles';
-import { logoImage } from './logos';
+import { LOGO_FILES } from './logos';
 import { tokenRoutes } from './routes';
 import { loadPrices, PRICES_SIGNAL, samplePrices } from './sampler';
 import { within } from './within';
@@ -35,7 +35,7 @@ export function tokensArea(ctx: ServerContext): Area {
   return {
     routes: tokenRoutes(ctx),
     pages: new Hono().get('/logos/:file', (c) => {
-      const image = logoImage(c.req.param('file'));
+      const image = LOGO_FILES.get(c.req.param('file'));
       if (!image) return c.notFound();
       return c.body(image, 200, {
         'Content-Type': 'image/svg+xml',

@@ -9,6 +9,7 @@ import CAKE from '@web3icons/core/svgs/tokens/background/CAKE.svg.js';
 import COMP from '@web3icons/core/svgs/tokens/background/COMP.svg.js';
 import DAI from '@web3icons/core/svgs/tokens/background/DAI.svg.js';
 import DEGEN from '@web3icons/core/svgs/tokens/background/DEGEN.svg.js';
+import DOGE from '@web3icons/core/svgs/tokens/background/DOGE.svg.js';
 import ENS from '@web3icons/core/svgs/tokens/background/ENS.svg.js';
 import ETH from '@web3icons/core/svgs/tokens/background/ETH.svg.js';
 import EURC from '@web3icons/core/svgs/tokens/background/EURC.svg.js';
@@ -19,65 +20,45 @@ import RAY from '@web3icons/core/svgs/tokens/background/RAY.svg.js';
 import SHIB from '@web3icons/core/svgs/tokens/background/SHIB.svg.js';
 import SOL from '@web3icons/core/svgs/tokens/background/SOL.svg.js';
 import TOSHI from '@web3icons/core/svgs/tokens/background/TOSHI.svg.js';
+import TWT from '@web3icons/core/svgs/tokens/background/TWT.svg.js';
 import UNI from '@web3icons/core/svgs/tokens/background/UNI.svg.js';
 import USDC from '@web3icons/core/svgs/tokens/background/USDC.svg.js';
 import USDT from '@web3icons/core/svgs/tokens/background/USDT.svg.js';
 import WBTC from '@web3icons/core/svgs/tokens/background/WBTC.svg.js';
 
 import type { NetworkId } from '@core/networks';
-import { tokenIdOf } from '@core/token-id';
 
-import shipped from './live-tokens.json';
+const TOKEN_IMAGES = {
+  AAVE,
+  BNB,
+  BTC,
+  CAKE,
+  COMP,
+  DAI,
+  DEGEN,
+  DOGE,
+  ENS,
+  ETH,
+  EURC,
+  LINK,
+  PEPE,
+  POPCAT,
+  RAY,
+  SHIB,
+  SOL,
+  TOSHI,
+  TWT,
+  UNI,
+  USDC,
+  USDT,
+  WBTC,
+};
+const NETWORK_IMAGES: Record<NetworkId, string> = { solana, ethereum, base, bnb };
 
-/** SVG text, by the symbol that the shipped catalogue gives the token. */
-const IMAGES = new Map(
-  Object.entries({
-    AAVE,
-    BNB,
-    CAKE,
-    COMP,
-    DAI,
-    DEGEN,
-    ENS,
-    ETH,
-    EURC,
-    LINK,
-    PEPE,
-    POPCAT,
-    RAY,
-    SHIB,
-    SOL,
-    TOSHI,
-    UNI,
-    USDC,
-    USDT,
-    WBTC,
+/** What a catalogue entry's `logo` may name. A symbol never picks one, so a look-alike cannot borrow it. */
+export const LOGO_NAMES = Object.keys(TOKEN_IMAGES);
 
-    cbBTC: BTC,
-    BTCB: BTC,
-  }),
+/** SVG text by file name under `/logos/`. */
+export const LOGO_FILES = new Map(
+  Object.entries({ ...TOKEN_IMAGES, ...NETWORK_IMAGES }).map(([name, image]) => [`${name}.svg`, image]),
 );
-
-const NETWORK_IMAGES = new Map(
-  Object.entries({ solana, ethereum, base, bnb } satisfies Record<NetworkId, string>),
-);
-
-/** Only a reviewed network and contract gets a logo, so a look-alike cannot borrow one by its symbol. */
-const URLS = new Map(
-  shipped.tokens
-    .filter(({ symbol }) => IMAGES.has(symbol))
-    .map(({ networkId, contractAddress, symbol }) => [
-      tokenIdOf(networkId as NetworkId, contractAddress),
-      `/logos/${symbol}.svg`,
-    ]),
-);
-
-export function logoUrlOf(tokenId: string): string | null {
-  return URLS.get(tokenId) ?? null;
-}
-
-/** A token's logo by its symbol, or a network's by its id. */
-export function logoImage(fileName: string): string | undefined {
-  const name = fileName.replace(/\.svg$/, '');
-  return IMAGES.get(name) ?? NETWORK_IMAGES.get(name);
-}
