@@ -5,52 +5,18 @@ import type { Post } from '@core/api/posts';
 
 import type { Database } from '../db/database';
 import { users } from '../db/schema/accounts';
-import { feedItems, follows, type FeedItemRow } from '../db/schema/social';
+import { feedItems, type FeedItemRow } from '../db/schema/social';
 import { trades } from '../db/schema/trading';
 import { noBlockBetween, personColumns, toPerson, visibleTo } from '../visibility';
+import { before, fromFollowed, inWholeFeed, isPost, sharedByFollowee, viewer } from './following-query';
 
-const viewer = sql.placeholder('viewerId');
-const before = sql.placeholder('before');
 const mentioned = alias(users, 'mentioned');
 
-// Constants are written into the statement, so that its cached plan can use the partial indexes.
-const isPost = sql`${feedItems.kind} = 'post'`;
 const isBuy = sql`${feedItems.kind} = 'buy'`;
-const inWholeFeed = sql`${feedItems.seq} > 0`;
 const byAuthor = eq(feedItems.authorId, sql.placeholder('authorId'));
 const aboutToken = sql`${isPost} and ${feedItems.tokenId} = ${sql.placeholder('tokenId')}`;
 const withStance = sql`${aboutToken} and ${feedItems.stance} = ${sql.placeholder('stance')}
   and not ${feedItems.hidden}`;
-
-/** Looks the followee up only once one of their buys is met. */
-const sharedByFollowee = sql`(${isPost} or (select activity_public from ${users} where id = followee_id))`;
-
-/**
- * The newest items of the people whom the viewer follows. A page of n items has at most n authors, and
- * they are those whose own newest item is among the n newest. So this takes one index probe a followee
- * and then reads from those n alone, no further back than the last of them. Its cost does not grow with
- * the number of posts.
- */
-function fromFollowed(matches: SQL, rows: number): SQL {
-  const limit = sql.raw(String(rows));
-  const itemsOfFollowee = sql`select ${feedItems.seq} from ${feedItems}
-    where ${feedItems.authorId} = followee_id and ${feedItems.seq} < ${before} and ${matches}`;
-  // `offset 0` has the followees sorted first, so that only as many are checked as the page needs.
-  const authors = sql`select followee_id, seq from (
-      select followee_id, newest.seq from ${follows}
-      cross join lateral (${itemsOfFollowee} order by seq desc limit 1) newest
-      where follower_id = ${viewer} order by newest.seq desc offset 0
-    ) ranked
-    where (select ${visibleTo(null)} from ${users} where ${users.id} = followee_id)
-    order by seq desc limit ${limit}`;
-  return sql`${inWholeFeed} and ${feedItems.seq} = any(array(
-    select item.seq from (
-      select followee_id, case count(*) over () when ${limit} then min(seq) over () else 0 end as oldest
-      from (${authors}) authors
-    ) bounded
-    cross join lateral (${itemsOfFollowee} and seq >= oldest order by seq desc limit ${limit}) item
-    order by item.seq desc limit ${limit}))`;
-}
 
 const LISTS = {
   everyone: () => inWholeFeed,
