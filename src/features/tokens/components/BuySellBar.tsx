@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Text } from '@/components';
+import { Button, Divider, Text, useGutter } from '@/components';
 import { BLOCK_REASONS, useBalances, useHolding, useTradingBlock } from '@/features/wallet';
 import { space } from '@/theme';
 
@@ -14,6 +14,7 @@ import { usdcElsewhere } from '../usdc-for-buy';
 /** Pinned at the foot of Token detail, with any reason for a block above the buttons. */
 export function BuySellBar({ token }: { readonly token: Token }): ReactNode {
   const { id, networkId, symbol } = token;
+  const gutter = useGutter();
   const block = useTradingBlock();
   const isHeld = Boolean(useHolding(id).amount);
   const misplaced = usdcElsewhere(useBalances().data, networkId);
@@ -31,7 +32,8 @@ export function BuySellBar({ token }: { readonly token: Token }): ReactNode {
     }
     if (!misplaced || isUsdc) return null;
     const receive = {
-      label: `Receive on ${NETWORKS[networkId].name}`,
+      label: 'Receive',
+      'aria-label': `Receive USDC on ${NETWORKS[networkId].name}`,
       onPress: () => router.push(`/receive?network=${networkId}`),
     };
     return <Reason message={misplaced} action={receive} />;
@@ -39,6 +41,9 @@ export function BuySellBar({ token }: { readonly token: Token }): ReactNode {
 
   return (
     <>
+      <View style={{ marginTop: -space.xs, marginHorizontal: -gutter }}>
+        <Divider />
+      </View>
       {reason()}
       <View style={styles.sides}>
         <Button

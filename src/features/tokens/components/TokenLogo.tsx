@@ -64,6 +64,7 @@ function Disc({ path, name, seed, size }: DiscProps): ReactNode {
           onError={() => setFailedPath(path)}
           style={StyleSheet.absoluteFill}
         />
+        <View style={styles.rim} />
       </View>
     );
   }
@@ -89,6 +90,14 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.pill,
     backgroundColor: colors.raised,
+  },
+  // Keeps a logo with a black ground from melting into the page.
+  rim: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 1,
+    borderColor: colors.glassRim,
+    borderRadius: radius.pill,
   },
   corner: {
     position: 'absolute',

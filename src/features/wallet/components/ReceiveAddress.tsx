@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCodeStyled from 'react-native-qrcode-styled';
 
-import { Address, Button, copyText, DetailRow, Notice, shareText, Text, toast } from '@/components';
+import { Button, copyText, DetailRow, Notice, shareText, Text, toast } from '@/components';
 import { colors, radius, space } from '@/theme';
 
 import { heldAmount, useBalances } from '../hooks/balances';
@@ -48,12 +48,14 @@ export function ReceiveAddress({ networkId, address, isGas }: Props): ReactNode 
           testID="receive-qr"
           style={styles.code}
         >
-          <QRCodeStyled data={address} size={168} padding={20} color={colors.ink} />
+          <QRCodeStyled data={address} size={168} padding={22} pieceScale={1.1} color={colors.ink} />
         </View>
         <Text variant="overline" color="muted">
           Your {network.name} address
         </Text>
-        <Address whole address={address} label={`${network.name} address`} testID="receive-address" />
+        <Text selectable variant="label" align="center" testID="receive-address" style={styles.address}>
+          {address}
+        </Text>
       </View>
       <View style={styles.actions}>
         <Button
@@ -90,7 +92,6 @@ const styles = StyleSheet.create({
   panel: {
     alignItems: 'center',
     padding: space.md,
-    paddingBottom: space.xs,
     borderRadius: radius.lg,
     backgroundColor: colors.surface,
   },
@@ -100,6 +101,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     backgroundColor: colors.cardField,
   },
+  // Narrow enough to break an address near its middle.
+  address: { width: '100%', maxWidth: 230, marginTop: space.xxs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   action: { flexGrow: 1, minWidth: '45%' },
 });

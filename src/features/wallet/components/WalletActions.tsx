@@ -2,12 +2,13 @@ import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text, Touch, type IconName } from '@/components';
+import { Icon, Text, type IconName } from '@/components';
 import { useMe } from '@/features/account';
 import { useOnline } from '@/integrations/connection';
-import { colors, radius, space } from '@/theme';
+import { space } from '@/theme';
 
 import { BLOCK_REASONS, useTradingBlock } from '../hooks/trading-block';
+import { Tile, TileRow } from './Tile';
 
 interface Action {
   readonly label: string;
@@ -37,26 +38,20 @@ export function WalletActions({ names }: { readonly names: readonly ActionName[]
 
   return (
     <View style={styles.group}>
-      <View style={styles.row}>
-        {names.map((name) => {
-          const { label, icon, href } = ACTIONS[name];
-          return (
-            <Touch
-              key={name}
-              aria-label={label}
-              testID={`wallet-${name}`}
-              disabled={!isOpen[name]}
-              onPress={() => router.push(href)}
-              style={[styles.tile, name === 'swap' && styles.leading, !isOpen[name] && styles.closed]}
-            >
-              <Icon name={icon} color={name === 'swap' ? 'text' : 'lavender'} />
-              <Text variant="caption" align="center">
-                {label}
-              </Text>
-            </Touch>
-          );
-        })}
-      </View>
+      <TileRow>
+        {names.map((name) => (
+          <Tile
+            key={name}
+            label={ACTIONS[name].label}
+            look={name === 'swap' ? 'main' : 'plain'}
+            testID={`wallet-${name}`}
+            disabled={!isOpen[name]}
+            onPress={() => router.push(ACTIONS[name].href)}
+          >
+            <Icon name={ACTIONS[name].icon} color={name === 'swap' ? 'text' : 'lavender'} />
+          </Tile>
+        ))}
+      </TileRow>
       {block && (
         <Text variant="caption" color="secondary" aria-live="polite" testID="trading-block">
           {BLOCK_REASONS[block]}
@@ -67,22 +62,4 @@ export function WalletActions({ names }: { readonly names: readonly ActionName[]
   );
 }
 
-const styles = StyleSheet.create({
-  group: { gap: space.xs },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  tile: {
-    flexGrow: 1,
-    minWidth: 62,
-    minHeight: 64,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    padding: space.xxs,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    borderRadius: radius.md,
-    backgroundColor: colors.raised,
-  },
-  leading: { borderColor: colors.violetFill, backgroundColor: colors.violetFill },
-  closed: { opacity: 0.4 },
-});
+const styles = StyleSheet.create({ group: { gap: space.xs } });

@@ -3,10 +3,10 @@ import { NATIVE } from '@core/token-id';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
-import { Chips, Empty, LoadingRows, Page, Text } from '@/components';
+import { Empty, LoadingRows, Page, Text } from '@/components';
 import { useMe } from '@/features/account';
-import { NETWORK_CHOICES } from '@/features/tokens';
 
+import { NetworkTiles } from '../components/NetworkTiles';
 import { ReceiveAddress } from '../components/ReceiveAddress';
 import { BLOCK_REASONS } from '../hooks/trading-block';
 import { offerNotifications } from '../notifications';
@@ -40,12 +40,7 @@ export function ReceiveScreen(): ReactNode {
               {nativeSymbol} pays the network cost of your trades on {name}. A little is enough.
             </Text>
           ) : (
-            <Chips
-              label="Network"
-              options={NETWORK_CHOICES}
-              value={networkId}
-              onChange={(chosen) => router.setParams({ network: chosen })}
-            />
+            <NetworkTiles value={networkId} onChange={(chosen) => router.setParams({ network: chosen })} />
           )}
           {me?.wallets ? (
             <ReceiveAddress networkId={networkId} address={me.wallets[chainFamily]} isGas={isGas} />
