@@ -7,7 +7,6 @@ import { TRADE_TIMEOUT_MS } from '@core/trade-states';
 import type { ServerContext } from '../context';
 import { trades, type TradeRow } from '../db/schema/trading';
 import { settleTrade, timeOutTrade } from './trades/settle-trade';
-import { seriesOf } from './wallet-state';
 
 /** With nothing in flight the job only has to find what a process left behind when it died. */
 const IDLE_MS = 1_000;
@@ -40,7 +39,7 @@ export function startSettler(ctx: ServerContext, networkId: NetworkId): void {
         const last = previous.get(trade.id);
         if (last && !isDue(trade, last, current)) return void looks.set(trade.id, last);
         looks.set(trade.id, current);
-        await follow(ctx, trade, watched).catch((err: unknown) =>
+        await follow(ctx, trade).catch((err: unknown) =>
           ctx.log.warn({ err, tradeId: trade.id }, 'trade could not be followed'),
         );
       }),
@@ -73,17 +72,14 @@ function isDue(trade: TradeRow, last: Look, current: Look): boolean {
 }
 
 /** A node that cannot answer changes nothing: only the chain's own word fails a trade. */
-async function follow(ctx: ServerContext, trade: TradeRow, watched: readonly TradeRow[]): Promise<void> {
+async function follow(ctx: ServerContext, trade: TradeRow): Promise<void> {
   const { quote, submission, submittedAt } = trade;
   if (!quote || !submission || !submittedAt) return;
   const outcome = await ctx.chains[trade.networkId].outcome(intentOf(quote, trade.owner), submission);
   if (outcome.state === 'confirming') return;
   if (outcome.state !== 'unseen') return settleTrade(ctx, trade, outcome);
 
-  const isSuperseded = watched.some(
-    (other) => other.replacesTradeId === seriesOf(trade) && other.createdAt > trade.createdAt,
-  );
-  if (!isSuperseded) await sendSubmission(ctx, trade);
+  await sendSubmission(ctx, trade);
   const isOverdue = ctx.now().getTime() - submittedAt.getTime() >= TRADE_TIMEOUT_MS;
   if (isOverdue && trade.status === 'submitted') await timeOutTrade(ctx, trade);
 }

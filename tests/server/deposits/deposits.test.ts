@@ -7,7 +7,8 @@ import { FUNDED, SAMPLES } from '../trading/samples';
 import { PATIENT, worldOf } from '../trading/world';
 
 const world = worldOf();
-const depositsOf = async (user) => (await user.api.get('/trades')).body.items.filter(({ kind }) => kind === 'deposit');
+const depositsOf = async (user) =>
+  (await user.api.get('/trades')).body.items.filter(({ kind }) => kind === 'deposit');
 const amountsOnce = (user, count) =>
   vi.waitUntil(async () => {
     const deposits = await depositsOf(user);

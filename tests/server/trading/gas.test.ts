@@ -18,25 +18,32 @@ async function spoilTopUp(id, user) {
   return user.settled(await user.sign(opened));
 }
 
-it.each(NETWORK_IDS)('on %s, someone with only USDC gets gas, buys, sells half and then the rest', async (id) => {
-  const network = world.networks[id];
-  const { deep } = SAMPLES[id];
-  const user = await world.user(id, { USDC: '200' });
-  const { shortfall } = await user.quote(user.order('USDC', deep, '100'));
-  expect(shortfall.kind).toBe('gas');
+it.each(NETWORK_IDS)(
+  'on %s, someone with only USDC gets gas, buys, sells half and then the rest',
+  async (id) => {
+    const network = world.networks[id];
+    const { deep } = SAMPLES[id];
+    const user = await world.user(id, { USDC: '200' });
+    const { shortfall } = await user.quote(user.order('USDC', deep, '100'));
+    expect(shortfall.kind).toBe('gas');
 
-  const quote = await user.quote(topUp(user, shortfall.topUpAmount));
-  const { trade, onChain, onReceipt } = await audited(network, user.address, () => user.approve(quote));
-  expect(trade).toMatchObject({ status: 'confirmed', purpose: 'gas', repayment: quote.sponsorship.repayment });
-  expect(onReceipt).toEqual(onChain);
+    const quote = await user.quote(topUp(user, shortfall.topUpAmount));
+    const { trade, onChain, onReceipt } = await audited(network, user.address, () => user.approve(quote));
+    expect(trade).toMatchObject({
+      status: 'confirmed',
+      purpose: 'gas',
+      repayment: quote.sponsorship.repayment,
+    });
+    expect(onReceipt).toEqual(onChain);
 
-  expect((await user.swap(user.order('USDC', deep, '100'))).status).toBe('confirmed');
-  const half = toDecimal((await user.balance(deep)) / 2n, network.token(deep).decimals);
-  expect((await user.swap(user.order(deep, 'USDC', half))).status).toBe('confirmed');
-  expect((await user.swap(user.order(deep, 'USDC', await user.all(deep)))).status).toBe('confirmed');
-  expect(await user.balance(deep)).toBe(0n);
-  expect((await user.quote(topUp(user))).sponsorship).toBeNull();
-});
+    expect((await user.swap(user.order('USDC', deep, '100'))).status).toBe('confirmed');
+    const half = toDecimal((await user.balance(deep)) / 2n, network.token(deep).decimals);
+    expect((await user.swap(user.order(deep, 'USDC', half))).status).toBe('confirmed');
+    expect((await user.swap(user.order(deep, 'USDC', await user.all(deep)))).status).toBe('confirmed');
+    expect(await user.balance(deep)).toBe(0n);
+    expect((await user.quote(topUp(user))).sponsorship).toBeNull();
+  },
+);
 
 describe.each(FAMILIES)('on %s', (id) => {
   it('advances nothing before the user has signed', async () => {
@@ -49,13 +56,18 @@ describe.each(FAMILIES)('on %s', (id) => {
 
   it('collects an unpaid advance with the next', async () => {
     const user = await world.user(id, { USDC: '50' });
-    const { trade, onChain, onReceipt } = await audited(world.networks[id], user.address, () => spoilTopUp(id, user));
+    const { trade, onChain, onReceipt } = await audited(world.networks[id], user.address, () =>
+      spoilTopUp(id, user),
+    );
     expect(trade).toMatchObject({ status: 'failed', repayment: '0' });
     expect(onReceipt).toEqual(onChain);
 
     const next = await user.quote(topUp(user));
     expect(next.sponsorship.debt).toBe(trade.quoted.repayment);
-    expect(await user.approve(next)).toMatchObject({ status: 'confirmed', repayment: next.sponsorship.repayment });
+    expect(await user.approve(next)).toMatchObject({
+      status: 'confirmed',
+      repayment: next.sponsorship.repayment,
+    });
   });
 
   it('sponsors ten users at once', async () => {
@@ -77,19 +89,31 @@ it('stops advancing to a wallet that owes its cap', async () => {
 
 describe('with a small daily budget', () => {
   const BUDGET_USD = 4n * 10n ** 18n;
-  const small = worldOf(['ethereum'], { config: { sponsor: { userCapUsd: BUDGET_USD, dailyBudgetUsd: BUDGET_USD } } });
+  const small = worldOf(['ethereum'], {
+    config: { sponsor: { userCapUsd: BUDGET_USD, dailyBudgetUsd: BUDGET_USD } },
+  });
 
   it('loses no more than the budget to many accounts that spoil their swaps at once', async () => {
     const network = small.networks.ethereum;
     const { sponsorAddress } = small.server.ctx.chains.ethereum;
     const price = small.server.ctx.tokens.priceUsd('ethereum:native');
-    const people = await Promise.all(Array.from({ length: 12 }, () => small.user('ethereum', { USDC: '20' })));
+    const people = await Promise.all(
+      Array.from({ length: 12 }, () => small.user('ethereum', { USDC: '20' })),
+    );
     const before = await network.balance(sponsorAddress, 'native');
 
     const opened = await Promise.all(people.map(async (user) => user.open(await user.quote(topUp(user)))));
     await network.chain.movePrice(network.token('native'), 3);
     const endings = await Promise.all(
-      people.map((user, index) => user.sign(opened[index]).then(user.settled).then(({ status }) => status, ({ code }) => code)),
+      people.map((user, index) =>
+        user
+          .sign(opened[index])
+          .then(user.settled)
+          .then(
+            ({ status }) => status,
+            ({ code }) => code,
+          ),
+      ),
     );
 
     expect(new Set(endings)).toEqual(new Set(['failed', 'sponsor_unavailable']));

@@ -24,7 +24,10 @@ describe('a quote', () => {
     const wrong = [
       ['amountIn', { amountIn: undefined }],
       ['amountIn', { amountIn: 100 }],
-      ...['', '0', '-1', '1e3', '1,234', '0.0000001', '9'.repeat(80)].map((amountIn) => ['amountIn', { amountIn }]),
+      ...['', '0', '-1', '1e3', '1,234', '0.0000001', '9'.repeat(80)].map((amountIn) => [
+        'amountIn',
+        { amountIn },
+      ]),
       ...[9, 501, 1.5, '100'].map((slippageBps) => ['slippageBps', { slippageBps }]),
       ['fromTokenId', { fromTokenId: 'base:0x123' }],
       ['toTokenId', { toTokenId: order.fromTokenId }],
@@ -34,13 +37,19 @@ describe('a quote', () => {
     ];
     for (const [field, change] of wrong) {
       const { status, body } = await user.api.post('/quotes', { ...order, ...change });
-      expect([Math.floor(status / 100), body.error?.message], JSON.stringify(change)).toEqual([4, expect.stringContaining(field)]);
+      expect([Math.floor(status / 100), body.error?.message], JSON.stringify(change)).toEqual([
+        4,
+        expect.stringContaining(field),
+      ]);
     }
   });
 
   it.each(FAMILIES)('on %s refuses an amount that yields nothing or that no pool can fill', async (id) => {
     const user = await world.user(id);
-    const dust = await user.api.post('/quotes', user.order('USDC', id === 'base' ? 'cbBTC' : 'WBTC', '0.000001'));
+    const dust = await user.api.post(
+      '/quotes',
+      user.order('USDC', id === 'base' ? 'cbBTC' : 'WBTC', '0.000001'),
+    );
     const flood = await user.api.post('/quotes', user.order('USDC', SAMPLES[id].thin, '9'.repeat(19)));
     expect([refusal(dust), flood.status]).toEqual([[422, 'amount_too_small'], 422]);
   });
@@ -48,12 +57,18 @@ describe('a quote', () => {
   it('is shown to a wallet that cannot pay, with the shortfall, and yields no trade until it can', async () => {
     const { user, order, quote } = await buyer({ USDC: '40' });
     expect(quote.shortfall).toEqual({ kind: 'balance', missing: '60', topUpAmount: null });
-    expect(refusal(await user.api.post('/trades', { quoteId: quote.id }))).toEqual([422, 'insufficient_balance']);
+    expect(refusal(await user.api.post('/trades', { quoteId: quote.id }))).toEqual([
+      422,
+      'insufficient_balance',
+    ]);
 
     await world.networks.base.fund(user.address, 'USDC', '60');
     const second = await user.quote(order);
     expect(second.shortfall).toMatchObject({ kind: 'gas', missing: second.maxNetworkCost });
-    expect(refusal(await user.api.post('/trades', { quoteId: second.id }))).toEqual([422, 'insufficient_gas']);
+    expect(refusal(await user.api.post('/trades', { quoteId: second.id }))).toEqual([
+      422,
+      'insufficient_gas',
+    ]);
   });
 
   it('expires after 30 seconds, and is pruned later', async () => {
@@ -78,7 +93,9 @@ describe('a quote', () => {
 describe('a trade', () => {
   it('is made once by twenty concurrent requests, and runs once when signed twenty times', async () => {
     const { user, quote } = await buyer();
-    const replies = await Promise.all(Array.from({ length: 20 }, () => user.api.post('/trades', { quoteId: quote.id })));
+    const replies = await Promise.all(
+      Array.from({ length: 20 }, () => user.api.post('/trades', { quoteId: quote.id })),
+    );
     expect(new Set(replies.map(({ status, body }) => `${status} ${body.id}`)).size).toBe(1);
 
     const [trade] = await Promise.all(replies.map(({ body }) => user.sign(body)));
@@ -94,26 +111,43 @@ describe('a trade', () => {
     expect((await stranger.api.post('/trades', { quoteId: quote.id })).status).toBe(404);
 
     const { id, signing } = await user.open(quote);
-    const subject = { purpose: 'sign', address: user.address, networkId: 'base', transactions: signing.transactions };
+    const subject = {
+      purpose: 'sign',
+      address: user.address,
+      networkId: 'base',
+      transactions: signing.transactions,
+    };
     const replies = await Promise.all([
       stranger.api.post('/trades', { quoteId: quote.id }),
       stranger.api.get(`/trades/${id}`),
       stranger.api.post(`/trades/${id}/refresh`),
       stranger.api.post(`/trades/${id}/cancel`, {}),
       stranger.api.post(`/trades/${id}/replacement-quotes`, { action: 'cancel' }),
-      stranger.api.post(`/trades/${id}/sign`, { stamp: makeStamp(user.deviceKey, subject, signing.expiresAt) }),
+      stranger.api.post(`/trades/${id}/sign`, {
+        stamp: makeStamp(user.deviceKey, subject, signing.expiresAt),
+      }),
     ]);
     expect(replies.map(({ status }) => status)).toEqual(Array(6).fill(404));
     expect((await stranger.api.get('/trades?open=true')).body.items).toEqual([]);
-    expect((await user.api.get('/trades?open=true')).body.items).toMatchObject([{ id, status: 'pending_signature' }]);
+    expect((await user.api.get('/trades?open=true')).body.items).toMatchObject([
+      { id, status: 'pending_signature' },
+    ]);
   });
 
   it('is not signed for a stolen session without the device', async () => {
     const { user, quote } = await buyer();
     const { id, signing } = await user.open(quote);
-    const subject = { purpose: 'sign', address: user.address, networkId: 'base', transactions: signing.transactions };
+    const subject = {
+      purpose: 'sign',
+      address: user.address,
+      networkId: 'base',
+      transactions: signing.transactions,
+    };
     const stamp = makeStamp(createDeviceKey(), subject, signing.expiresAt);
-    expect(refusal(await user.api.post(`/trades/${id}/sign`, { stamp }))).toEqual([403, 'device_not_enrolled']);
+    expect(refusal(await user.api.post(`/trades/${id}/sign`, { stamp }))).toEqual([
+      403,
+      'device_not_enrolled',
+    ]);
     expect((await user.read(id)).status).toBe('pending_signature');
   });
 
@@ -134,7 +168,10 @@ describe('a trade', () => {
     const { user, quote } = await buyer();
     const trade = await user.open(quote);
     await world.travel(60_000);
-    expect(await user.sign(trade)).toMatchObject({ status: 'cancelled', error: expect.stringContaining('60 seconds') });
+    expect(await user.sign(trade)).toMatchObject({
+      status: 'cancelled',
+      error: expect.stringContaining('60 seconds'),
+    });
   });
 
   it('is never sent when it is rejected while the provider signs', async () => {

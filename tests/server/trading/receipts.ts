@@ -32,7 +32,9 @@ export async function holdingsOnChain(network, owner: string): Promise<Record<st
 
 export function difference(before: Record<string, bigint>, after: Record<string, bigint>) {
   return Object.fromEntries(
-    Object.entries(after).flatMap(([id, amount]) => (amount === before[id] ? [] : [[id, amount - before[id]]])),
+    Object.entries(after).flatMap(([id, amount]) =>
+      amount === before[id] ? [] : [[id, amount - before[id]]],
+    ),
   );
 }
 

@@ -55,7 +55,8 @@ describe.each(FAMILIES)('on %s', (id) => {
   it('fails a swap that timed out, which then cannot land', async () => {
     const { network, user, opened } = await ready();
     const withheld = [];
-    network.proxy.fault = (call, forward) => (isBroadcast(call) ? (withheld.push(forward), 'hang-up') : forward());
+    network.proxy.fault = (call, forward) =>
+      isBroadcast(call) ? (withheld.push(forward), 'hang-up') : forward();
     const submitted = await user.sign(opened);
     if (id === 'solana') await network.rpc('sandbox_skipBlocks', 200);
     else await network.rpc('evm_increaseTime', 600).then(() => network.rpc('anvil_mine', 3));

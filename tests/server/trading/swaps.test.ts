@@ -29,9 +29,13 @@ describe.each(NETWORK_IDS)('on %s', (id) => {
     expect(trade).toMatchObject({ status: 'confirmed', amountOut: quote.expectedOut, feeAmount: '1' });
     expect(trade.explorerUrl).toContain(trade.txHash);
     expect(await user.balance(deep)).toBe(network.units(quote.expectedOut, deep));
-    expect((await network.balance(network.chain.feeAddress, 'USDC')) - feesBefore).toBe(network.units('1', 'USDC'));
+    expect((await network.balance(network.chain.feeAddress, 'USDC')) - feesBefore).toBe(
+      network.units('1', 'USDC'),
+    );
     for (const status of ['pending_signature', 'submitted', 'confirmed']) {
-      expect((await socket.next('trade.updated', (event) => event.trade.id === trade.id)).trade.status).toBe(status);
+      expect((await socket.next('trade.updated', (event) => event.trade.id === trade.id)).trade.status).toBe(
+        status,
+      );
     }
   });
 
@@ -45,7 +49,9 @@ describe.each(NETWORK_IDS)('on %s', (id) => {
     ];
     for (const [index, order] of orders.entries()) {
       const quote = await user.quote(await order());
-      const { trade, onChain, onReceipt } = await audited(world.networks[id], user.address, () => user.approve(quote));
+      const { trade, onChain, onReceipt } = await audited(world.networks[id], user.address, () =>
+        user.approve(quote),
+      );
       expect(trade).toMatchObject({ status: 'confirmed', amountOut: quote.expectedOut });
       expect(onReceipt).toEqual(onChain);
       if (index >= 2) expect(quote.route).toHaveLength(2);
@@ -64,7 +70,12 @@ describe.each(NETWORK_IDS)('on %s', (id) => {
       user.settled(await user.sign(opened)),
     );
 
-    expect(trade).toMatchObject({ status: 'failed', feeAmount: '0', amountOut: null, mayStillComplete: false });
+    expect(trade).toMatchObject({
+      status: 'failed',
+      feeAmount: '0',
+      amountOut: null,
+      mayStillComplete: false,
+    });
     expect(trade.error).toContain('past your slippage');
     expect(await network.result(trade.txHash)).toBe('reverted');
     expect(Object.keys(onChain)).toEqual([network.token('native').id]);
@@ -77,7 +88,9 @@ describe.each(NETWORK_IDS)('on %s', (id) => {
     const user = await world.user(id, FUNDED);
     const quote = await user.quote(user.order('USDC', thin, '700'));
     expect(quote.priceImpactBps).toBeGreaterThanOrEqual(1000);
-    expect((await user.api.post('/trades', { quoteId: quote.id })).body.error.code).toBe('acknowledgement_needed');
+    expect((await user.api.post('/trades', { quoteId: quote.id })).body.error.code).toBe(
+      'acknowledgement_needed',
+    );
     expect((await user.approve(quote)).status).toBe('confirmed');
   });
 });
@@ -103,22 +116,32 @@ it.concurrent.each(FAMILIES)(
     const { deep, other, twoHops } = SAMPLES[id];
     const symbols = ['USDC', 'native', deep, other, twoHops];
     const user = await world.user(id, { USDC: '5000', native: id === 'solana' ? '30' : '2' });
-    const picks = fc.sample(fc.tuple(fc.nat(), fc.nat(), fc.noBias(fc.bigInt(50n, 500n))), { seed: 7, numRuns: 200 });
+    const picks = fc.sample(fc.tuple(fc.nat(), fc.nat(), fc.noBias(fc.bigInt(50n, 500n))), {
+      seed: 7,
+      numRuns: 200,
+    });
 
     for (const [first, second, perMille] of picks) {
       const balances = await Promise.all(symbols.map(user.balance));
       const held = symbols.filter((_, index) => balances[index] > 10_000n);
       const from = held[first % held.length];
       const to = symbols.filter((symbol) => symbol !== from)[second % (symbols.length - 1)];
-      const amount = toDecimal((balances[symbols.indexOf(from)] * perMille) / 1000n, network.token(from).decimals);
+      const amount = toDecimal(
+        (balances[symbols.indexOf(from)] * perMille) / 1000n,
+        network.token(from).decimals,
+      );
 
       const quote = await user.quote(user.order(from, to, amount));
       const { trade, onChain, onReceipt } = await audited(network, user.address, () => user.approve(quote));
 
-      expect(trade).toMatchObject({ status: 'confirmed', amountOut: quote.expectedOut, feeAmount: quote.appFee });
+      expect(trade).toMatchObject({
+        status: 'confirmed',
+        amountOut: quote.expectedOut,
+        feeAmount: quote.appFee,
+      });
       expect(onReceipt).toEqual(onChain);
-      const [actual, quoted, most] = [trade.networkCost, quote.networkCost, quote.maxNetworkCost].map((cost) =>
-        network.units(cost, 'native'),
+      const [actual, quoted, most] = [trade.networkCost, quote.networkCost, quote.maxNetworkCost].map(
+        (cost) => network.units(cost, 'native'),
       );
       expect(actual).toBeLessThanOrEqual(most);
       expect(Math.abs(Number(quoted - actual)) / Number(actual)).toBeLessThanOrEqual(0.1);

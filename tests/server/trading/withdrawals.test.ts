@@ -41,8 +41,13 @@ describe.each(NETWORK_IDS)('on %s', (networkId) => {
 
   it("refuses the user's own address and a listed token's", async () => {
     const user = await world.user(networkId);
-    for (const to of [user.address, ...world.networks[networkId].chain.tokens.slice(2).map((each) => each.contractAddress)]) {
-      await expect(user.quoteWithdrawal({ networkId, to, amount: '1' })).rejects.toMatchObject({ code: 'bad_destination' });
+    for (const to of [
+      user.address,
+      ...world.networks[networkId].chain.tokens.slice(2).map((each) => each.contractAddress),
+    ]) {
+      await expect(user.quoteWithdrawal({ networkId, to, amount: '1' })).rejects.toMatchObject({
+        code: 'bad_destination',
+      });
     }
   });
 });
@@ -51,7 +56,11 @@ it('reads every kind of pasted destination as the form does, and refuses a route
   const user = await world.user('base');
   const router = { network: 'base', input: '0x2626664c2603336E57B271c5C0b26F421741e481', refused: 'router' };
   for (const { network, input, address, refused } of [...addresses.cases, router]) {
-    const { body } = await user.api.post('/withdrawals/quotes', { networkId: network, to: input, amount: '1' });
+    const { body } = await user.api.post('/withdrawals/quotes', {
+      networkId: network,
+      to: input,
+      amount: '1',
+    });
     if (address) expect(body.destination).toBe(address);
     else expect(body.error.message.toLowerCase()).toContain(refused.toLowerCase());
   }
@@ -94,7 +103,11 @@ describe.each([
 
   it('reads failed, holds the wallet, and is corrected when it is mined at minute 11', async () => {
     const { user, to, failed, replace, release, ended, received } = await stuck();
-    expect(failed).toMatchObject({ status: 'failed', mayStillComplete: true, error: expect.stringContaining('may still complete') });
+    expect(failed).toMatchObject({
+      status: 'failed',
+      mayStillComplete: true,
+      error: expect.stringContaining('may still complete'),
+    });
     const another = await user.quoteWithdrawal({ networkId: 'base', to, amount: '10' });
     await expect(user.open(another)).rejects.toThrow('Retry or cancel it first');
 
@@ -109,7 +122,10 @@ describe.each([
     const { user, replace, release, ended, received } = await stuck();
     expect((await user.approve(await replace('retry'))).status).toBe('confirmed');
     release();
-    expect(await ended()).toMatchObject({ status: 'failed', error: expect.stringContaining('took its place') });
+    expect(await ended()).toMatchObject({
+      status: 'failed',
+      error: expect.stringContaining('took its place'),
+    });
     expect(await received()).toBe(10_000_000n);
   });
 
@@ -124,7 +140,10 @@ describe.each([
 
   it('is never paid after a cancel, which frees the wallet', async () => {
     const { user, to, replace, release, ended, received } = await stuck();
-    expect(await user.approve(await replace('cancel'))).toMatchObject({ status: 'confirmed', purpose: 'cancel' });
+    expect(await user.approve(await replace('cancel'))).toMatchObject({
+      status: 'confirmed',
+      purpose: 'cancel',
+    });
     release();
     expect((await ended()).status).toBe('failed');
     expect(await received()).toBe(0n);

@@ -27,7 +27,9 @@ const CREDENTIAL = 'a credential that only these tests use';
 /** A local chain, with what a test needs to fund it, read it and stand between it and the server. */
 export async function startNetwork(networkId: NetworkId, folder: string) {
   const options = { dataDir: join(folder, networkId), port: 0 };
-  const chain = await (networkId === 'solana' ? startSolanaChain(options) : startEvmChain(networkId, options));
+  const chain = await (networkId === 'solana'
+    ? startSolanaChain(options)
+    : startEvmChain(networkId, options));
   const reader = chainReader(chain);
   const proxy = await startFaultProxy(chain.rpcUrl);
   /** `native` stands for the network's own token. */
@@ -80,7 +82,10 @@ async function startWorld(networkIds: readonly NetworkId[], config: Partial<Conf
   }
   server = await startTestServer({
     runJobs: true,
-    tokens: createTokenDirectory(started.flatMap(({ chain }) => chain.tokens), now),
+    tokens: createTokenDirectory(
+      started.flatMap(({ chain }) => chain.tokens),
+      now,
+    ),
     config: {
       networks: settings,
       provider: { url: provider.proxy.url, publicUrl: provider.pageOrigin, credential: CREDENTIAL },
@@ -98,7 +103,10 @@ async function startWorld(networkIds: readonly NetworkId[], config: Partial<Conf
     provider,
     /** Signs up through the API, and funds the wallet with these amounts by symbol. */
     async user(networkId: NetworkId, funds: Record<string, string> = {}, countryCode = 'US') {
-      const account = await signUp({ baseUrl: server.url, readMail }, { handle: `trader_${people++}`, countryCode });
+      const account = await signUp(
+        { baseUrl: server.url, readMail },
+        { handle: `trader_${people++}`, countryCode },
+      );
       const network = networks[networkId];
       const address = account.wallets[NETWORKS[networkId].chainFamily];
       for (const [symbol, amount] of Object.entries(funds)) await network.fund(address, symbol, amount);
@@ -110,7 +118,8 @@ async function startWorld(networkIds: readonly NetworkId[], config: Partial<Conf
         connect: () => connectSocket(server.url, account.sessionToken),
         balance: (symbol: string) => network.balance(address, symbol),
         /** The whole balance, as an amount to enter. */
-        all: async (symbol: string) => toDecimal(await network.balance(address, symbol), network.token(symbol).decimals),
+        all: async (symbol: string) =>
+          toDecimal(await network.balance(address, symbol), network.token(symbol).decimals),
         order: (from: string, to: string, amountIn: string, more = {}) => ({
           fromTokenId: network.token(from).id,
           toTokenId: network.token(to).id,
@@ -137,7 +146,10 @@ export type World = Awaited<ReturnType<typeof startWorld>>;
 export type Trading = Awaited<ReturnType<World['user']>>;
 
 /** The server, the provider and local chains for one test file. Faults and the clock reset after each test. */
-export function worldOf(networkIds: readonly NetworkId[] = NETWORK_IDS, { config = {}, hasSponsor = true } = {}) {
+export function worldOf(
+  networkIds: readonly NetworkId[] = NETWORK_IDS,
+  { config = {}, hasSponsor = true } = {},
+) {
   const world = {} as World;
   beforeAll(async () => void Object.assign(world, await startWorld(networkIds, config, hasSponsor)));
   afterEach(async () => {

@@ -1,0 +1,76 @@
+import { parseAbi, type Address, type Hex } from 'viem';
+
+import { encodePath } from '@core/venues/evm-calls';
+
+import { read, type EvmNode, type Read } from './node';
+import { convertAtSpot, type Leg, type Pair, type PoolFinder } from './pools';
+
+const QUOTER_ABI = parseAbi([
+  'function quoteExactInput(bytes path, uint256 amountIn) returns (uint256 amountOut, uint160[] sqrtPriceX96AfterList, uint32[] ticksCrossed, uint256 gasEstimate)',
+]);
+
+/** Where the quoter stops a swap that has run out of liquidity: one inside TickMath's bounds. */
+const PRICE_LIMITS = [4295128740n, 1461446703485210103287273052203988822378723970341n];
+const MILLION = 1_000_000n;
+
+export type Route = readonly [Leg, ...Leg[]];
+
+export interface Fill {
+  readonly amountOut: bigint;
+  readonly gas: bigint;
+}
+
+export const pathOf = (route: Route): Hex => encodePath(route[0].tokenIn, route);
+
+export function reversed(route: Route): Route {
+  const legs = route.map((leg) => ({ ...leg, tokenIn: leg.tokenOut, tokenOut: leg.tokenIn })).reverse();
+  return legs as unknown as Route;
+}
+
+/** Every direct route, and every route through the wrapped native token or USDC. */
+export async function findRoutes(
+  node: EvmNode,
+  findPools: PoolFinder,
+  from: Address,
+  to: Address,
+): Promise<Route[]> {
+  if (from === to) return [];
+  const hubs = ([node.network.wrappedNative, node.network.usdc.address] as Address[]).filter(
+    (hub) => hub !== from && hub !== to,
+  );
+  const halves = hubs.flatMap((hub): Pair[] => [
+    [from, hub],
+    [hub, to],
+  ]);
+  const [direct = [], ...legs] = await findPools([[from, to], ...halves]);
+  const twoHops = hubs.flatMap((_, hub) =>
+    (legs[2 * hub] ?? []).flatMap((first) =>
+      (legs[2 * hub + 1] ?? []).map((second): Route => [first, second]),
+    ),
+  );
+  return [...direct.map((leg): Route => [leg]), ...twoHops];
+}
+
+/** Decodes to null when a pool would fill only in part, since the fee would still be taken whole. */
+export function fillOf(node: EvmNode, route: Route, amountIn: bigint): Read<Fill | null> {
+  const quote = read(node.venue.quoter, QUOTER_ABI, 'quoteExactInput', [pathOf(route), amountIn]);
+  return {
+    ...quote,
+    decode(data) {
+      const [amountOut, pricesAfter, , gas] = quote.decode(data);
+      return pricesAfter.some((price) => PRICE_LIMITS.includes(price)) ? null : { amountOut, gas };
+    },
+  };
+}
+
+/** The output at the pools' present prices, after their fees. */
+export function outAtSpot(
+  route: Route,
+  sqrtPrices: ReadonlyMap<Address, bigint | null>,
+  amountIn: bigint,
+): bigint {
+  return route.reduce((amount, leg) => {
+    const sqrtPrice = sqrtPrices.get(leg.pool);
+    return sqrtPrice ? convertAtSpot(leg, sqrtPrice, (amount * (MILLION - BigInt(leg.fee))) / MILLION) : 0n;
+  }, amountIn);
+}
