@@ -10,7 +10,7 @@ a:focus-visible { outline: 2px solid #C4B5FD; outline-offset: 2px }
 b, h1, h2, .button, .brand { font-weight: 600 }
 .brand { display: flex; align-items: center; min-height: 56px; color: #FFF }
 .banner { height: 132px; border-radius: 24px 24px 32px 32px;
-  background: linear-gradient(transparent 55%, rgba(167, 139, 250, 0.4)), linear-gradient(#3E2C86, #191138) }
+  background: linear-gradient(transparent 55%, rgba(139, 92, 246, 0.55)), linear-gradient(#3E2C86, #191138) }
 .person { display: grid; gap: 16px; text-align: center }
 .avatar { display: block; width: 122px; height: 122px; margin: -61px auto 8px; border: 5px solid #0C0916;
   border-radius: 50%; background: #171820 }

@@ -8,7 +8,7 @@ import { BLOCK_REASONS, useFiat, useTradingBlock } from '@/features/wallet';
 import type { PagedQuery } from '@/integrations/paged-query';
 
 import { ItemRow } from './ItemRow';
-import { PostMenu } from './PostMenu';
+import { PostMenu, type OpenMenu } from './PostMenu';
 
 interface Props {
   readonly query: PagedQuery<FeedItem>;
@@ -30,12 +30,13 @@ export function ItemList({ query, ...list }: Props): ReactNode {
   const fiat = useFiat();
   const buyBlock = useTradingBlock() === 'region' ? BLOCK_REASONS.region : null;
   const market = useMemo(() => ({ fiat, buyBlock }), [fiat, buyBlock]);
-  const [menuPost, setMenuPost] = useState<Post | null>(null);
+  const [menu, setMenu] = useState<OpenMenu>(null);
+  const openMenu = useCallback((post: Post) => setMenu({ post, step: 'menu' }), []);
   const renderItem = useCallback(
     ({ item }: ListRenderItemInfo<FeedItem>) => (
-      <ItemRow item={item} market={market} isOwn={item.authorId === myId} onMenu={setMenuPost} />
+      <ItemRow item={item} market={market} isOwn={item.authorId === myId} onMenu={openMenu} />
     ),
-    [market, myId],
+    [market, myId, openMenu],
   );
   return (
     <Boundary>
@@ -47,7 +48,7 @@ export function ItemList({ query, ...list }: Props): ReactNode {
         getItemType={shapeOf}
         renderItem={renderItem}
       />
-      <PostMenu post={menuPost} onClose={() => setMenuPost(null)} />
+      <PostMenu menu={menu} onChange={setMenu} />
     </Boundary>
   );
 }

@@ -37,7 +37,10 @@ export const ItemRow = memo(function ItemRow({ item, market, isOwn, onMenu }: Pr
             </View>
             <View style={styles.line}>
               <Text variant="caption" color="muted" numberOfLines={1} style={styles.shrink}>
-                @{author.handle} ·
+                @{author.handle}
+              </Text>
+              <Text aria-hidden variant="caption" color="muted">
+                ·
               </Text>
               <TimeAgo time={item.createdAt} />
             </View>

@@ -1,5 +1,5 @@
 import type { Post } from '@core/api/posts';
-import { useState, type ReactNode } from 'react';
+import type { Dispatch, ReactNode, SetStateAction } from 'react';
 
 import { ConfirmSheet, MenuGroup, MenuRow, Sheet, toast } from '@/components';
 import { useMe } from '@/features/account';
@@ -7,21 +7,25 @@ import { BlockSheet } from '@/features/profiles';
 
 import { useDeletePost } from '../hooks/items';
 
+type Step = 'menu' | 'delete' | 'report' | 'block';
+
+/** The post whose menu is open, and which of its sheets is showing. */
+export type OpenMenu = { readonly post: Post; readonly step: Step } | null;
+
 interface Props {
-  /** Null while it is closed. */
-  readonly post: Post | null;
-  readonly onClose: () => void;
+  readonly menu: OpenMenu;
+  readonly onChange: Dispatch<SetStateAction<OpenMenu>>;
 }
 
 /** What can be done about a post: delete one's own, and report or block on another's. */
-export function PostMenu({ post, onClose }: Props): ReactNode {
+export function PostMenu({ menu, onChange }: Props): ReactNode {
+  const post = menu?.post ?? null;
   const isOwn = useMe().data?.id === post?.authorId;
-  const [step, setStep] = useState<'menu' | 'delete' | 'report' | 'block'>('menu');
+  const setStep = (step: Step): void => onChange(post && { post, step });
   const deletion = useDeletePost();
-  const at = (name: typeof step): Post | null => (step === name ? post : null);
+  const at = (step: Step): Post | null => (menu?.step === step ? post : null);
   const close = (): void => {
-    onClose();
-    setStep('menu');
+    onChange(null);
     deletion.reset();
   };
   const remove = (): void => {
@@ -38,7 +42,7 @@ export function PostMenu({ post, onClose }: Props): ReactNode {
       <Sheet
         open={at('menu') !== null}
         title={isOwn ? 'Your post' : `Post by @${post?.author.handle}`}
-        onClose={close}
+        onClose={() => onChange((now) => (now?.step === 'menu' ? null : now))}
       >
         {isOwn ? (
           <MenuGroup>

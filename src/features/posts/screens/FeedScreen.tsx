@@ -85,7 +85,7 @@ export function FeedScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  wash: { height: 260 },
+  wash: { height: 200 },
   updated: { paddingTop: space.xs },
   body: { flex: 1 },
 });

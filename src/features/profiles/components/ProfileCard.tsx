@@ -13,7 +13,7 @@ import { SampleTag } from './SampleTag';
 
 const AVATAR = 112;
 const RING = 5;
-const GLOW = ['transparent', `${colors.violet}29`, `${colors.lavender}61`] as const;
+const GLOW = [`${colors.violet}00`, `${colors.violet}29`, `${colors.violet}99`] as const;
 
 interface FrameProps {
   /** Controls drawn on the banner. */

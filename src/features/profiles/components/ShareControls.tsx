@@ -44,7 +44,13 @@ export function QrCardButton({ profile }: Props): ReactNode {
             </Text>
           </View>
           <View role="img" aria-label={`QR code for ${profile.shareUrl}`} style={styles.code}>
-            <QRCodeStyled data={profile.shareUrl} size={184} padding={22} color={colors.ink} />
+            <QRCodeStyled
+              data={profile.shareUrl}
+              size={184}
+              padding={22}
+              pieceScale={1.04}
+              color={colors.ink}
+            />
           </View>
         </LinearGradient>
         <View style={styles.actions}>

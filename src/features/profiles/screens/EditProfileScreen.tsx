@@ -64,7 +64,7 @@ function ProfileEditor({ me }: { readonly me: Me }): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         leading={<Text color="muted">@</Text>}
-        hint="Links that you have shared keep working if you change it."
+        hint="Your shared link works with any handle."
         value={fields.handle}
         error={problems.handle}
         onChangeText={(handle) => form.edit({ handle })}
@@ -74,7 +74,7 @@ function ProfileEditor({ me }: { readonly me: Me }): ReactNode {
         label="Bio"
         testID="bio"
         placeholder="What you trade, and why"
-        hint="Anyone with your link can see your photo, name, bio and posts."
+        hint="Anyone with your link can see your profile."
         aside={<CharacterCount text={cleanText(fields.bio)} limit={TEXT_LIMITS.bio} />}
         value={fields.bio}
         error={problems.bio}

@@ -74,7 +74,11 @@ export function PersonScreen(): ReactNode {
       testID="profile"
     >
       {body()}
-      <Sheet open={sheet === 'menu'} title={`@${profile?.handle}`} onClose={closeSheet}>
+      <Sheet
+        open={sheet === 'menu'}
+        title={`@${profile?.handle}`}
+        onClose={() => setSheet((now) => (now === 'menu' ? null : now))}
+      >
         <MenuGroup>
           <MenuRow
             icon="flag-outline"
