@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+
+import { Boundary, Button, Empty, InTabs, Page } from '@/components';
+import { useMe } from '@/features/account';
+
+import { TabCapsule } from './TabCapsule';
+
+function Bar({ state, navigation }: BottomTabBarProps): ReactNode {
+  return (
+    <TabCapsule
+      current={state.routes[state.index]?.name}
+      unread={{}}
+      onSelect={(name) => {
+        const target = state.routes.find((route) => route.name === name)?.key;
+        if (target) navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+        navigation.navigate(name);
+      }}
+    />
+  );
+}
+
+function Suspended(): ReactNode {
+  return (
+    <Page contentStyle={{ justifyContent: 'center' }}>
+      <Empty
+        icon="pause-circle-outline"
+        title="Your account is suspended"
+        message="You cannot swap, post or send messages. Your funds are still yours: you can withdraw them or export your keys."
+      />
+      <Button label="Open Wallet" onPress={() => router.push('/wallet')} />
+      <Button label="Settings" variant="outline" onPress={() => router.push('/settings')} />
+    </Page>
+  );
+}
+
+export function TabsLayout(): ReactNode {
+  const isSuspended = useMe().data?.status === 'suspended';
+  if (isSuspended) return <Suspended />;
+  return (
+    <InTabs value>
+      <Tabs
+        backBehavior="history"
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <Boundary>{children}</Boundary>}
+        tabBar={(props) => <Bar {...props} />}
+      />
+    </InTabs>
+  );
+}
