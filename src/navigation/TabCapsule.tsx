@@ -51,7 +51,11 @@ export function TabCapsule({ current, unread, onSelect }: Props): ReactNode {
       <Animated.View style={[styles.capsule, capsule]}>
         <BlurView tint="dark" intensity={40} style={StyleSheet.absoluteFill} />
         <View style={styles.tint} />
-        <View role="tablist" style={styles.tabs} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+        <View
+          role="tablist"
+          style={styles.tabs}
+          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        >
           <Animated.View style={[styles.pill, { width: tabWidth }, pill]} />
           {TABS.map(({ name, label, icon }) => {
             const isChosen = name === current;

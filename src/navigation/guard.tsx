@@ -36,7 +36,13 @@ export function Usher(): null {
 }
 
 /** Keeps a screen from drawing, and so from asking the server for anything, until it is the user's to see. */
-export function Gate({ route, children }: { readonly route: string; readonly children: ReactNode }): ReactNode {
+export function Gate({
+  route,
+  children,
+}: {
+  readonly route: string;
+  readonly children: ReactNode;
+}): ReactNode {
   const me = useMe();
   const verdict = verdictFor(route.split('/')[0] ?? route, useStanding());
   if (verdict === 'show') return <Boundary>{children}</Boundary>;
