@@ -2,6 +2,7 @@ import type { Paged } from '@core/api/common';
 import {
   useInfiniteQuery,
   type InfiniteData,
+  type keepPreviousData,
   type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
@@ -18,6 +19,8 @@ interface PagedOptions {
   /** Keeps the first page on the device. */
   readonly keptOffline?: boolean;
   readonly staleTime?: number;
+  readonly refetchInterval?: number;
+  readonly placeholderData?: typeof keepPreviousData;
 }
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Paged<Item>>> & { items: Item[] };
