@@ -1,9 +1,13 @@
 import { useAccountSync } from '@/features/account';
+import { useSocialSync } from '@/features/profiles';
+import { useTradeSync } from '@/features/trade-status';
 import { useWalletSync } from '@/features/wallet';
 
 /** Keeps what a signed-in user has cached in step with the socket's events. It draws nothing. */
 export function MemberServices(): null {
   useAccountSync();
+  useTradeSync();
   useWalletSync();
+  useSocialSync();
   return null;
 }

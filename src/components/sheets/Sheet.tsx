@@ -63,6 +63,12 @@ export function Sheet({ open, onClose, title, tall, children, testID }: SheetPro
   }, [phase]);
   useDismissKey(open, onClose);
 
+  // The modal reports a dismissal to the handler that it held when it began to close.
+  const reportDismissal = useRef(onClose);
+  useEffect(() => {
+    reportDismissal.current = open && phase !== 'closing' ? onClose : () => undefined;
+  });
+
   // It leaves showing what it last held, though its owner has already dropped the data.
   const [shown, setShown] = useState({ title, children });
   if (open && (shown.children !== children || shown.title !== title)) setShown({ title, children });
@@ -96,7 +102,7 @@ export function Sheet({ open, onClose, title, tall, children, testID }: SheetPro
       onChange={(index) => setPhase((now) => (index >= 0 && now === 'opening' ? 'open' : now))}
       onDismiss={() => {
         setPhase('closed');
-        if (open && phase !== 'closing') onClose();
+        reportDismissal.current();
       }}
     >
       {tall ? (

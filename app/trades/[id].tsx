@@ -1,0 +1,1 @@
+export { TradeStatusScreen as default } from '@/features/trade-status/screens/TradeStatusScreen';
