@@ -38,6 +38,7 @@ import {
 const DEPLOYER = sampleAddress('deployer');
 const PLENTY = parseEther('1000000000000');
 const SPONSOR_FUNDS = parseEther('100');
+const DEPOSIT = encodeFunctionData({ abi: parseAbi(['function deposit()']) });
 const FACTORY_ABI = parseAbi(['function enableFeeAmount(uint24 fee, int24 tickSpacing)']);
 
 function withArguments(initCode: string, types: string, ...values: unknown[]): string {
@@ -109,7 +110,7 @@ export async function seedChain(anvil: Anvil, networkId: EvmNetworkId): Promise<
 
   await run([
     { to: EVM_VENUES[networkId].factory, data: encodeFunctionData({ abi: FACTORY_ABI, args: [100, 1] }) },
-    { from: MARKET_ADDRESS, to: NETWORKS[networkId].wrappedNative, value: toHex(PLENTY / 2n) },
+    { from: MARKET_ADDRESS, to: NETWORKS[networkId].wrappedNative, data: DEPOSIT, value: toHex(PLENTY / 2n) },
     ...openPoolCalls(sampleTokens(networkId)).map((data) => ({ to: MARKET_ADDRESS, data })),
   ]);
   await anvil.call('anvil_autoImpersonateAccount', false);
