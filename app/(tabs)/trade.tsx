@@ -1,0 +1,1 @@
+export { TradeTab as default } from '@/features/tokens/screens/TradeTab';
