@@ -12,6 +12,7 @@ import { ApiError } from '../api-error';
 import { toApiError } from '../failure';
 import { withRequestId } from '../log';
 import { RateLimitError, type Throttle } from '../rate-limits';
+import { describeApi } from './openapi';
 import { serveRoute } from './serve-route';
 
 /** Logs the route's pattern and never the URL, which can hold what a user searched for. */
@@ -58,7 +59,10 @@ export function createApp(
     return c.json({ status: 'ready' });
   });
 
-  for (const route of areas.flatMap((area) => area.routes ?? [])) {
+  const routes = areas.flatMap((area) => area.routes ?? []);
+  let openApi: object | undefined;
+  app.get('/api/openapi.json', (c) => c.json((openApi ??= describeApi(routes, ctx.config.publicUrl))));
+  for (const route of routes) {
     app.on(route.method, `/api${route.path}`, (c) => serveRoute(ctx, throttle, route, c));
   }
   app.all('/api/*', () => {
