@@ -12,10 +12,9 @@ import { sandboxPages } from './controls';
 import { seedPriceHistory, startSampleTraders } from './market';
 import { checkPorts, portOf } from './ports';
 import { forkProvider } from './provider-process';
+import { SAMPLE_EMAIL_DOMAIN, seedSamples } from './samples';
 import { startServices } from './services';
 import { Teardown } from './teardown';
-
-const SAMPLE_EMAIL_DOMAIN = 'sample.invalid';
 
 export interface SandboxOptions extends Pick<Config, 'host' | 'port' | 'logLevel'> {
   readonly dataDir: string;
@@ -75,6 +74,11 @@ export function launchSandbox(options: SandboxOptions): Promise<{ url: string; s
       }),
     );
     await seedPriceHistory(ctx);
+    if (options.samples) {
+      await seedSamples({ baseUrl, dataDir }).catch((error: unknown) =>
+        ctx.log.warn({ err: error }, 'the sample accounts are unfinished; the next start carries on'),
+      );
+    }
     if (options.market) teardown.keep(startSampleTraders({ ctx, chains: Object.values(services.chains) }));
 
     return { url: publicUrl, stop: () => teardown.run() };

@@ -6,6 +6,7 @@ import { writeCatalogue } from '@server/tokens/catalogue';
 import { startEvmChain } from './evm';
 import type { LocalChain } from './local-chain';
 import { startMailbox, type Mailbox } from './mailbox';
+import { withSampleLogo } from './market';
 import { portOf } from './ports';
 import type { ProviderSettings, StartedProvider } from './provider-process';
 import { keptSecret } from './secrets';
@@ -78,10 +79,7 @@ export function startServices({
     const all = NETWORK_IDS.map((id) => chains[id]);
 
     const catalogueFile = join(dataDir, 'catalogue.json');
-    await writeCatalogue(
-      catalogueFile,
-      all.flatMap((chain) => chain.tokens),
-    );
+    await writeCatalogue(catalogueFile, all.flatMap((chain) => chain.tokens).map(withSampleLogo));
     const rateFeeds = all.flatMap(({ networkId, rateFeeds: feeds }) =>
       Object.entries(feeds).map(([currency, address]) => `${currency}:${networkId}:${address}`),
     );

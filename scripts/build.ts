@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -49,6 +49,7 @@ function fingerprint(sources: readonly string[]): string {
 
 /** Builds the named parts, or both, skipping any whose sources are as they were at its last build. */
 async function build(names: readonly string[]): Promise<void> {
+  mkdirSync('dist', { recursive: true });
   const deadline = Date.now() + 10 * 60_000;
   // Another `npm start` or `npm test` in this checkout may be building.
   while (

@@ -9,8 +9,7 @@ import { ApiError } from '@server/platform/api-error';
 import { readBytes, readJson } from '@server/platform/http/body';
 import { invalidInput, parseInput } from '@server/platform/input';
 
-import { ApiRefusal } from '../api-call';
-import { signUp } from '../users';
+import { signUp, SignUpRefusal } from '../users';
 import { fund, fundSchema, movePrice, priceSchema, type Controls } from './actions';
 import { controlsPage, transactionPage, type Fields, type Notice } from './views';
 
@@ -54,7 +53,7 @@ export function sandboxPages(controls: Controls): Hono {
     if (!handle.ok) throw invalidInput('handle', handle.message);
     const target = { baseUrl, readMail: services.mailbox.read };
     const user = await signUp(target, { ...details, handle: handle.value }).catch((error: unknown) => {
-      if (!(error instanceof ApiRefusal)) throw error;
+      if (!(error instanceof SignUpRefusal)) throw error;
       throw new ApiError(error.status as ContentfulStatusCode, error.code, error.message);
     });
     return c.json({ id: user.id, email: user.email, sessionToken: user.sessionToken, wallets: user.wallets });
