@@ -51,11 +51,12 @@ export function TabStrip<Value>({ label, options, value, onChange, style }: Prop
 interface ChipProps extends Omit<TouchProps, 'children'> {
   readonly label: string;
   readonly leading?: ReactNode;
+  readonly trailing?: ReactNode;
   readonly selected?: boolean;
 }
 
 /** Drawn 36 high inside a 44-point target. */
-export function Chip({ label, leading, selected, style, ...props }: ChipProps): ReactNode {
+export function Chip({ label, leading, trailing, selected, style, ...props }: ChipProps): ReactNode {
   return (
     <Touch {...props} style={[styles.chipTarget, props.disabled && styles.disabled, style]}>
       <View style={[styles.chip, selected && styles.chosenChip]}>
@@ -63,6 +64,7 @@ export function Chip({ label, leading, selected, style, ...props }: ChipProps): 
         <Text variant="caption" color={selected ? 'lavender' : 'secondary'}>
           {label}
         </Text>
+        {trailing}
       </View>
     </Touch>
   );

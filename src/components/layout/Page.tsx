@@ -16,6 +16,8 @@ interface Props extends HeaderProps {
   /** False gives the children the whole body, unpadded, for a list that scrolls by itself. */
   readonly scroll?: boolean;
   readonly dense?: boolean;
+  /** Ignores touches, as between the slide and the signature sheet. */
+  readonly isLocked?: boolean;
   readonly background?: ColorName;
   /** Drawn behind everything, edge to edge. */
   readonly backdrop?: ReactNode;
@@ -33,6 +35,7 @@ export function Page({
   footer,
   scroll = true,
   dense,
+  isLocked,
   background = 'page',
   backdrop,
   onRefresh,
@@ -48,7 +51,11 @@ export function Page({
   const padding = { paddingHorizontal: gutter, paddingBottom: footer ? space.md : clearance };
 
   return (
-    <View testID={testID} style={[styles.fill, { backgroundColor: colors[background] }]}>
+    <View
+      testID={testID}
+      style={[styles.fill, { backgroundColor: colors[background] }]}
+      pointerEvents={isLocked ? 'none' : 'auto'}
+    >
       {backdrop ? <View style={styles.backdrop}>{backdrop}</View> : null}
       <KeyboardFrame style={[styles.column, { paddingTop: top }]}>
         {title !== undefined && <Header title={title} back={back} actions={actions} />}

@@ -6,3 +6,7 @@ export { useApproval } from './hooks/approval';
 export type { LiveQuote } from './hooks/live-quote';
 export type { Order } from './order';
 export { keepDraft, keptDraft } from './kept-draft';
+export { NetworkChoice } from './components/NetworkChoice';
+export { useStartingNetwork } from './hooks/usdc';
+export { TokenPill } from './components/TokenPill';
+export { SponsorNotice } from './components/SponsorNotice';

@@ -1,5 +1,5 @@
 import { formatTokens } from '@core/format';
-import { NETWORKS, type NetworkId } from '@core/networks';
+import { NETWORK_IDS, NETWORKS } from '@core/networks';
 import { nativeIdOf, usdcIdOf } from '@core/token-id';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -7,12 +7,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Notice } from '@/components';
 import { EnrolDevicePrompt, useMe } from '@/features/account';
-import { useBalances, useHolding } from '@/features/wallet';
+import { useHolding } from '@/features/wallet';
 import { hasCode, messageOf } from '@/integrations/api-failure';
 import { useSandbox } from '@/integrations/server-config';
 import { space } from '@/theme';
 
 import type { Approval } from '../hooks/approval';
+import { useUsdcByNetwork } from '../hooks/usdc';
 
 interface WayOut {
   readonly label: string;
@@ -30,17 +31,6 @@ export interface Remedies {
   readonly onGetGas?: ((usdc: string) => void) | undefined;
 }
 
-/** The names of the other networks where the user holds USDC. */
-function useUsdcElsewhere(here: NetworkId): string[] {
-  return (useBalances().data?.networks ?? [])
-    .filter(
-      ({ networkId, holdings }) =>
-        networkId !== here &&
-        holdings.some(({ token, amount }) => token.id === usdcIdOf(networkId) && Number(amount) > 0),
-    )
-    .map(({ networkId }) => NETWORKS[networkId].name);
-}
-
 /** Why the slide is disabled and what to do about it, whenever that takes more words than the slide holds. */
 export function Obstacle({
   approval,
@@ -53,7 +43,8 @@ export function Obstacle({
   const sandbox = useSandbox();
   const mayDeposit = useMe().data?.regionAllowed;
   const { amount: held, spendable } = useHolding(fromTokenId);
-  const elsewhere = useUsdcElsewhere(networkId);
+  const usdc = useUsdcByNetwork();
+  const elsewhere = NETWORK_IDS.filter((id) => Number(usdc[id]) > 0).map((id) => NETWORKS[id].name);
   const paysUsdc = fromTokenId === usdcIdOf(networkId);
 
   const max = onMax && Boolean(spendable) && { label: 'Use Max', testID: 'use-max', onPress: onMax };
