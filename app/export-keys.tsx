@@ -1,0 +1,1 @@
+export { ExportKeysScreen as default } from '@/features/settings/screens/ExportKeysScreen';
