@@ -38,7 +38,7 @@ export async function describeMe(ctx: ServerContext, user: UserRow): Promise<Me>
 }
 
 export function accountGone(): ApiError {
-  return new ApiError(401, 'unauthenticated', 'This account has been deleted.');
+  return new ApiError(401, 'unauthorized', 'This account has been deleted.');
 }
 
 /** Only a deleted account has no address. */

@@ -3,14 +3,20 @@ import { randomBytes } from 'node:crypto';
 import { eq, lt, sql } from 'drizzle-orm';
 
 import type { SignedIn, SignInRequest } from '@core/api/account';
-import { sha256Hex } from '@core/stamp';
 
 import type { ServerContext } from '../context';
 import { sessions, users } from '../db/schema/accounts';
-import { redeemCode } from './email-codes';
+import { hashSessionToken } from '../platform/access';
+import { redeemCode, sendCode } from './email-codes';
 import { accountGone, describeMe } from './me';
 
 export const SESSION_LIFETIME_MS = 90 * 24 * 60 * 60_000;
+
+export async function requestSignInCode(ctx: ServerContext, email: string, ip: string): Promise<void> {
+  const points = ctx.config.signUpsPerIpPerHour;
+  if (points !== null) await ctx.limits.consume({ name: 'sign-in-codes', points, seconds: 3_600 }, ip);
+  await sendCode(ctx, email, 'sign-in');
+}
 
 /** Signing in and signing up are one call, so nothing before the code tells whether an address has an account. */
 export async function signIn(ctx: ServerContext, request: SignInRequest): Promise<SignedIn> {
@@ -34,7 +40,7 @@ export async function signIn(ctx: ServerContext, request: SignInRequest): Promis
     const expiresAt = new Date(createdAt.getTime() + SESSION_LIFETIME_MS);
     await tx
       .insert(sessions)
-      .values({ userId: row.id, tokenHash: sha256Hex(sessionToken), createdAt, expiresAt });
+      .values({ userId: row.id, tokenHash: hashSessionToken(sessionToken), createdAt, expiresAt });
     return row;
   });
   // The country may have changed under the user's other devices.

@@ -6,7 +6,12 @@ import { colors, ramps } from '@/theme';
 /** A coin with one square corner, which makes it a speech bubble. Centred on the origin. */
 const BUBBLE = 'M-50 0A50 50 0 1 1 0 50H-42Q-50 50-50 42Z';
 const ARROW = 'M-21 0H21M5-16L21 0L5 16';
-const ARROW_STROKE = { fill: 'none', strokeWidth: 9, strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+const ARROW_STROKE = {
+  fill: 'none',
+  strokeWidth: 9,
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+} as const;
 
 /** Two bubbles passing each other: a conversation and a swap. */
 export function Emblem({ size }: { readonly size: number }): ReactNode {

@@ -27,7 +27,11 @@ export function StepFrame({ exit, children }: Props): ReactNode {
   const isUnderSandboxLabel = useSandbox() !== null;
   const emblemSize = Math.min(room - space.md, EMBLEM_SIZE.max);
   const backdrop = (
-    <LinearGradient colors={[DAWN, VIOLET, DUSK, NIGHT]} locations={[0, 0.24, 0.5, 0.85]} style={styles.fill} />
+    <LinearGradient
+      colors={[DAWN, VIOLET, DUSK, NIGHT]}
+      locations={[0, 0.24, 0.5, 0.85]}
+      style={styles.fill}
+    />
   );
   return (
     <Page backdrop={backdrop} contentStyle={styles.content}>

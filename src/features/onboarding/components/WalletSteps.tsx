@@ -30,14 +30,25 @@ export function WalletSetupStep(): ReactNode {
   }
   return (
     <Step title="Making your wallets" lead="The wallet provider creates the keys. This app never sees them.">
-      <ActivityIndicator aria-label="Making your wallets" size="large" color={colors.violetFill} style={styles.wait} />
+      <ActivityIndicator
+        aria-label="Making your wallets"
+        size="large"
+        color={colors.violetFill}
+        style={styles.wait}
+      />
     </Step>
   );
 }
 
-export function WalletsReadyStep({ wallets, regionAllowed }: Pick<Me, 'regionAllowed'> & { wallets: Wallets }): ReactNode {
+export function WalletsReadyStep({
+  wallets,
+  regionAllowed,
+}: Pick<Me, 'regionAllowed'> & { wallets: Wallets }): ReactNode {
   return (
-    <Step title="Your wallets are ready" lead="Nothing leaves them without your approval. Export their keys any time.">
+    <Step
+      title="Your wallets are ready"
+      lead="Nothing leaves them without your approval. Export their keys any time."
+    >
       {CHAIN_FAMILIES.map((family) => (
         <View key={family} style={styles.wallet}>
           <Text variant="overline" color="inkMuted">

@@ -24,7 +24,9 @@ export function SignInScreen(): ReactNode {
     </>
   );
   return (
-    <StepFrame exit={{ label: 'Change e-mail address', onPress: () => setProgress({ email, isSent: false }) }}>
+    <StepFrame
+      exit={{ label: 'Change e-mail address', onPress: () => setProgress({ email, isSent: false }) }}
+    >
       <Step title="Check your e-mail" lead={lead}>
         <CodeForm
           on="card"

@@ -14,7 +14,9 @@ const GLOSS = ['#3A3350', colors.ink, colors.page] as const;
 
 export function WelcomeScreen(): ReactNode {
   const { height } = useWindowDimensions();
-  const backdrop = <LinearGradient colors={ramps.welcome} locations={[0.38, 0.62, 0.84, 1]} style={styles.fill} />;
+  const backdrop = (
+    <LinearGradient colors={ramps.welcome} locations={[0.38, 0.62, 0.84, 1]} style={styles.fill} />
+  );
   const start = (
     <Touch testID="get-started" onPress={() => router.push('/sign-in')} style={styles.start}>
       <LinearGradient colors={GLOSS} locations={[0, 0.55, 1]} style={StyleSheet.absoluteFill} />

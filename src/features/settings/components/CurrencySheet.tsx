@@ -31,7 +31,8 @@ export function CurrencySheet({ open, chosen, onClose }: Props): ReactNode {
   const save = useChangeMe();
   return (
     <Sheet title="Currency" open={open} onClose={onClose}>
-      {!rates.data && (rates.error ? <LoadFailure error={rates.error} onRetry={rates.refetch} /> : <LoadingRows />)}
+      {!rates.data &&
+        (rates.error ? <LoadFailure error={rates.error} onRetry={rates.refetch} /> : <LoadingRows />)}
       <View role="radiogroup" aria-label="Currency">
         {rates.data?.items.map(({ currency, perUsd }) => (
           <TouchRow

@@ -25,9 +25,13 @@ export function FundsLeft(): ReactNode {
     .filter(({ amount }) => amount !== null && /[1-9]/.test(amount));
   const isKnown = data !== undefined && !isError && isWhole(data);
   if (isKnown && held.length === 0) {
-    return <Notice tone="success" testID="funds-left" message="Your wallets hold none of the listed tokens." />;
+    return (
+      <Notice tone="success" testID="funds-left" message="Your wallets hold none of the listed tokens." />
+    );
   }
-  const state = isKnown ? 'Your wallets still hold funds.' : 'Some balances could not be read, so funds may be left.';
+  const state = isKnown
+    ? 'Your wallets still hold funds.'
+    : 'Some balances could not be read, so funds may be left.';
   return (
     <Notice tone="warning" testID="funds-left" message={`${state} Withdraw them or export your keys first.`}>
       {held.map(({ token, amount, valueUsd }) => (
@@ -38,8 +42,18 @@ export function FundsLeft(): ReactNode {
           note={valueUsd && fiat.value(valueUsd)}
         />
       ))}
-      <Button label="Withdraw USDC" variant="neutral" size="compact" onPress={() => router.push('/withdraw')} />
-      <Button label="Export keys" variant="neutral" size="compact" onPress={() => router.push('/export-keys')} />
+      <Button
+        label="Withdraw USDC"
+        variant="neutral"
+        size="compact"
+        onPress={() => router.push('/withdraw')}
+      />
+      <Button
+        label="Export keys"
+        variant="neutral"
+        size="compact"
+        onPress={() => router.push('/export-keys')}
+      />
     </Notice>
   );
 }

@@ -17,11 +17,12 @@ export function DeleteAccountScreen(): ReactNode {
   return (
     <Page title="Delete account" back="/settings">
       <Text>
-        This removes your profile, posts, messages and follows, and closes the channels that you own. It cannot
-        be undone.
+        This removes your profile, posts, messages and follows, and closes the channels that you own. It
+        cannot be undone.
       </Text>
       <Text color="secondary">
-        Your wallets stay with the wallet provider. Signing up again with the same e-mail address reaches them.
+        Your wallets stay with the wallet provider. Signing up again with the same e-mail address reaches
+        them.
       </Text>
       <FundsLeft />
       <FreshCode purpose="delete" destructiveLabel="Delete my account" onSubmit={deleteAccount} />

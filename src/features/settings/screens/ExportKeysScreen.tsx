@@ -44,7 +44,10 @@ function OpenExport({ pass, onRestart }: { pass: ExportPass; onRestart: () => vo
     <>
       {isLive ? (
         <>
-          <Notice tone="success" message="Your link is ready. It shows your keys once, and expires in a few minutes." />
+          <Notice
+            tone="success"
+            message="Your link is ready. It shows your keys once, and expires in a few minutes."
+          />
           <Button
             label="Open the export page"
             icon="open-outline"

@@ -58,8 +58,18 @@ export function SettingsScreen(): ReactNode {
           <Text>{me.email}</Text>
         </MenuRow>
         <MenuRow icon="earth" label="Region" value={COUNTRY_NAMES[me.countryCode ?? '']} />
-        <MenuRow icon="log-out-outline" label="Sign out" testID="sign-out" onPress={() => setSheet('sign-out')} />
-        <MenuRow destructive icon="trash-outline" label="Delete account" onPress={() => router.push('/delete-account')} />
+        <MenuRow
+          icon="log-out-outline"
+          label="Sign out"
+          testID="sign-out"
+          onPress={() => setSheet('sign-out')}
+        />
+        <MenuRow
+          destructive
+          icon="trash-outline"
+          label="Delete account"
+          onPress={() => router.push('/delete-account')}
+        />
       </MenuGroup>
       <Text variant="caption" color="muted" align="center">
         Crypto is highly volatile and can lose all its value. Nothing in this app is investment advice.
