@@ -15,6 +15,7 @@ function fold(text: string): string {
   return text
     .normalize('NFD')
     .toLowerCase()
+    .replace(/-/g, ' ')
     .replace(/[^a-z ]/g, '');
 }
 
