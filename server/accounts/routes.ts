@@ -24,13 +24,24 @@ const PROFILE_CHANGES: RateRule = { name: 'profile-changes', points: 60, seconds
 export function sessionRoutes(ctx: ServerContext): Route[] {
   return [
     route(
-      { method: 'post', path: '/auth/codes', summary: 'E-mail a sign-in code', access: 'public', body: codeRequestSchema },
+      {
+        method: 'post',
+        path: '/auth/codes',
+        summary: 'E-mail a sign-in code',
+        access: 'public',
+        body: codeRequestSchema,
+      },
       ({ body, ip }) => requestSignInCode(ctx, body.email, ip),
     ),
     route(
       {
-        method: 'post', path: '/auth/sessions', summary: 'Sign in or sign up with a code', access: 'public',
-        body: signInRequestSchema, response: signedInSchema, status: 201,
+        method: 'post',
+        path: '/auth/sessions',
+        summary: 'Sign in or sign up with a code',
+        access: 'public',
+        body: signInRequestSchema,
+        response: signedInSchema,
+        status: 201,
       },
       ({ body }) => signIn(ctx, body),
     ),
@@ -44,17 +55,38 @@ export function sessionRoutes(ctx: ServerContext): Route[] {
 export function meRoutes(ctx: ServerContext): Route[] {
   const own = { access: 'session', response: meSchema } as const;
   return [
-    route({ ...own, method: 'get', path: '/me', summary: 'Read your own record' }, ({ user }) => describeMe(ctx, user)),
+    route({ ...own, method: 'get', path: '/me', summary: 'Read your own record' }, ({ user }) =>
+      describeMe(ctx, user),
+    ),
     route(
-      { ...own, method: 'patch', path: '/me', summary: 'Change your profile or settings', body: meChangesSchema, rate: PROFILE_CHANGES },
+      {
+        ...own,
+        method: 'patch',
+        path: '/me',
+        summary: 'Change your profile or settings',
+        body: meChangesSchema,
+        rate: PROFILE_CHANGES,
+      },
       async ({ user, body }) => describeMe(ctx, await changeMe(ctx, user, body)),
     ),
     route(
-      { ...own, method: 'put', path: '/me/birth-date', summary: 'Give your birth date, once', body: birthDateRequestSchema },
+      {
+        ...own,
+        method: 'put',
+        path: '/me/birth-date',
+        summary: 'Give your birth date, once',
+        body: birthDateRequestSchema,
+      },
       async ({ user, body }) => describeMe(ctx, await setBirthDate(ctx, user, body.birthDate)),
     ),
     route(
-      { ...own, method: 'put', path: '/me/country', summary: 'Give your country when the device reports none', body: countryRequestSchema },
+      {
+        ...own,
+        method: 'put',
+        path: '/me/country',
+        summary: 'Give your country when the device reports none',
+        body: countryRequestSchema,
+      },
       async ({ user, body }) => describeMe(ctx, await setCountry(ctx, user, body.countryCode)),
     ),
     route(
@@ -62,14 +94,26 @@ export function meRoutes(ctx: ServerContext): Route[] {
       async ({ user }) => describeMe(ctx, await acknowledgeRisk(ctx, user)),
     ),
     route(
-      { method: 'post', path: '/me/codes', summary: 'E-mail a fresh code for an export or a deletion', access: 'session', body: freshCodeRequestSchema },
+      {
+        method: 'post',
+        path: '/me/codes',
+        summary: 'E-mail a fresh code for an export or a deletion',
+        access: 'session',
+        body: freshCodeRequestSchema,
+      },
       async ({ user, body }) => {
         if (body.purpose === 'delete') await requireNoOpenTrades(ctx.db, user.id);
         await sendCode(ctx, emailOf(user), body.purpose);
       },
     ),
     route(
-      { method: 'post', path: '/me/deletion', summary: 'Delete your account', access: 'session', body: deletionRequestSchema },
+      {
+        method: 'post',
+        path: '/me/deletion',
+        summary: 'Delete your account',
+        access: 'session',
+        body: deletionRequestSchema,
+      },
       ({ user, body }) => deleteAccount(ctx, user, body.code),
     ),
   ];

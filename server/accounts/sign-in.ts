@@ -13,7 +13,7 @@ import { accountGone, describeMe } from './me';
 export const SESSION_LIFETIME_MS = 90 * 24 * 60 * 60_000;
 
 export async function requestSignInCode(ctx: ServerContext, email: string, ip: string): Promise<void> {
-  const points = ctx.config.signUpsPerIpPerHour;
+  const points = ctx.config.codesPerIpPerHour;
   if (points !== null) await ctx.limits.consume({ name: 'sign-in-codes', points, seconds: 3_600 }, ip);
   await sendCode(ctx, email, 'sign-in');
 }

@@ -48,11 +48,19 @@ describe('input as people type and paste it', () => {
   });
 
   it('never throws, and reads its own result unchanged', () => {
-    const text = fc.oneof(fc.string({ unit: 'binary' }), fc.emailAddress(), fc.stringMatching(/^[\d\-/ ]{6,10}$/));
-    const property = fc.property(text, fc.constantFrom(readEmail, readCode, readHandle, readDate), (typed, read) => {
-      const reading = read(typed);
-      if (reading.ok) expect(read(reading.value)).toEqual(reading);
-    });
+    const text = fc.oneof(
+      fc.string({ unit: 'binary' }),
+      fc.emailAddress(),
+      fc.stringMatching(/^[\d\-/ ]{6,10}$/),
+    );
+    const property = fc.property(
+      text,
+      fc.constantFrom(readEmail, readCode, readHandle, readDate),
+      (typed, read) => {
+        const reading = read(typed);
+        if (reading.ok) expect(read(reading.value)).toEqual(reading);
+      },
+    );
     fc.assert(property, { seed: 1, numRuns: 2_000 });
   });
 });

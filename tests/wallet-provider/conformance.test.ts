@@ -6,11 +6,19 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { createDeviceKey, makeStamp } from '@core/stamp';
 
-import { evmTransaction, exportRequest, inMs, protocolClient, solanaTransaction, startStandIn } from './support';
+import {
+  evmTransaction,
+  exportRequest,
+  inMs,
+  protocolClient,
+  solanaTransaction,
+  startStandIn,
+} from './support';
 
 // Runs against any provider: set CONFORMANCE_URL and CONFORMANCE_CREDENTIAL. It creates two accounts with
 // empty wallets, and broadcasts nothing.
-const { CONFORMANCE_URL: url, CONFORMANCE_CREDENTIAL: credential } = process.env;
+const url = process.env.CONFORMANCE_URL;
+const credential = process.env.CONFORMANCE_CREDENTIAL;
 
 let standIn, provider: ReturnType<typeof protocolClient>, ada, bob, pageOrigin: string;
 
@@ -47,7 +55,8 @@ describe('accounts', () => {
     const { body } = await provider.call('/accounts', { email: ada.email, devicePublicKey: later.publicKey });
     expect(body.wallets).toEqual({ evm: ada.evm, solana: ada.solana });
 
-    const status = async (key) => (await provider.call(`/wallets/${ada.evm.id}/devices/${key.publicKey}`)).body;
+    const status = async (key) =>
+      (await provider.call(`/wallets/${ada.evm.id}/devices/${key.publicKey}`)).body;
     expect(await status(ada.device)).toEqual({ enrolled: true, pageOrigin, enrolmentTicket: null });
     expect(await status(later)).toEqual({ enrolled: false, pageOrigin, enrolmentTicket: expect.any(String) });
   });
@@ -56,7 +65,7 @@ describe('accounts', () => {
 describe('signing', () => {
   it('signs each EVM transaction as it was stamped, and again when asked again', async () => {
     const unsigned = [evmTransaction({ nonce: 0 }), evmTransaction({ nonce: 1 })];
-    for (const _ of ['first', 'repeat']) {
+    for (let asked = 0; asked < 2; asked++) {
       const { body } = await provider.sign(ada.evm, ada.device, 'base', unsigned);
       expect(body.transactions).toHaveLength(2);
       for (const [index, serializedTransaction] of body.transactions.entries()) {
@@ -87,7 +96,9 @@ describe('signing', () => {
       [ada.solana, 'solana', 'bm90IGEgdHJhbnNhY3Rpb24='],
     ];
     for (const [wallet, networkId, bytes] of attempts) {
-      expect(await provider.sign(wallet, ada.device, networkId, [bytes])).toEqual(refused(422, 'transaction_invalid'));
+      expect(await provider.sign(wallet, ada.device, networkId, [bytes])).toEqual(
+        refused(422, 'transaction_invalid'),
+      );
     }
   });
 });
@@ -117,7 +128,9 @@ describe.each([
   });
 
   it("refuses a foreign signature under an enrolled device's name", async () => {
-    expect(await sign({ ...bob.device, publicKey: ada.device.publicKey })).toEqual(refused(403, 'stamp_invalid'));
+    expect(await sign({ ...bob.device, publicKey: ada.device.publicKey })).toEqual(
+      refused(403, 'stamp_invalid'),
+    );
   });
 
   it('refuses one that has expired, would last an hour, or had its expiry changed', async () => {

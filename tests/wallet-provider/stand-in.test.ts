@@ -11,7 +11,15 @@ import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
 import { createDeviceKey, deviceLabel } from '@core/stamp';
 import { startWalletProvider } from '@provider/index';
 
-import { evmTransaction, exportRequest, protocolClient, revealKeys, type StandIn, startStandIn, submitForm } from './support';
+import {
+  evmTransaction,
+  exportRequest,
+  protocolClient,
+  revealKeys,
+  type StandIn,
+  startStandIn,
+  submitForm,
+} from './support';
 
 const MINUTE = 60_000;
 let standIn: StandIn, provider: ReturnType<typeof protocolClient>;
@@ -37,7 +45,8 @@ async function startEnrolling(account, device = createDeviceKey()) {
     device,
     send: (changes = {}) => submitForm(standIn.url, '/enrol/code', { ...link, ...changes }),
     confirm: (code: string) => submitForm(standIn.url, '/enrol/confirm', { ...link, code }),
-    canSign: async () => (await provider.sign(account.evm, device, 'base', [evmTransaction()])).status === 200,
+    canSign: async () =>
+      (await provider.sign(account.evm, device, 'base', [evmTransaction()])).status === 200,
   };
 }
 
@@ -50,7 +59,9 @@ describe('the export page', () => {
 
     const keys = pages.find(({ status }) => status === 200);
     expect(privateKeyToAddress(keys.evm)).toBe(account.evm.address);
-    expect((await createKeyPairSignerFromBytes(base58.decode(keys.solana))).address).toBe(account.solana.address);
+    expect((await createKeyPairSignerFromBytes(base58.decode(keys.solana))).address).toBe(
+      account.solana.address,
+    );
     expect(keys.headers.get('cache-control')).toBe('no-store');
     expect(keys.headers.get('content-security-policy')).toContain("frame-ancestors 'none'");
 
@@ -75,7 +86,9 @@ describe('enrolling another device', () => {
     expect(await second.canSign()).toBe(false);
 
     const code = standIn.newestCode(account.email);
-    expect((await second.confirm(` ${code.slice(0, 3)} ${code.slice(3)}\n`)).html).toContain('Device enrolled');
+    expect((await second.confirm(` ${code.slice(0, 3)} ${code.slice(3)}\n`)).html).toContain(
+      'Device enrolled',
+    );
     expect(await second.canSign()).toBe(true);
   });
 
@@ -118,7 +131,9 @@ describe('the store', () => {
     const account = await provider.newAccount();
     const { evm, solana } = await revealKeys(standIn.url, (await allowExport(account)).secret);
     const folder = join(standIn.options.dataDir, 'accounts');
-    const stored = readdirSync(folder).map((name) => readFileSync(join(folder, name), 'utf8')).join();
+    const stored = readdirSync(folder)
+      .map((name) => readFileSync(join(folder, name), 'utf8'))
+      .join();
     expect(stored).toContain(account.evm.address);
     for (const key of [Buffer.from(evm.slice(2), 'hex'), Buffer.from(base58.decode(solana).slice(0, 32))]) {
       for (const form of [key.toString('hex'), key.toString('base64').slice(0, 40), solana]) {

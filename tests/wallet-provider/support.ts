@@ -84,7 +84,13 @@ export function protocolClient({ url, credential }: { url: string; credential: s
   }
 
   /** A well-formed request, with `sent` laid over it after stamping. */
-  function sign(wallet, device, networkId, transactions: string[], { expiresAt = inMs(60_000), ...sent } = {}) {
+  function sign(
+    wallet,
+    device,
+    networkId,
+    transactions: string[],
+    { expiresAt = inMs(60_000), ...sent } = {},
+  ) {
     const subject = { purpose: 'sign', address: wallet.address, networkId, transactions } as const;
     const stamp = makeStamp(device, subject, expiresAt);
     return call(`/wallets/${wallet.id}/signatures`, { networkId, transactions, stamp, ...sent });
@@ -130,7 +136,10 @@ export function solanaTransaction(owner: string, { feePayer = owner, amount = 1n
     (message) => kit.setTransactionMessageFeePayer(kit.address(feePayer), message),
     (message) => kit.setTransactionMessageLifetimeUsingBlockhash(lifetime, message),
     (message) =>
-      kit.appendTransactionMessageInstruction(getTransferSolInstruction({ source, destination, amount }), message),
+      kit.appendTransactionMessageInstruction(
+        getTransferSolInstruction({ source, destination, amount }),
+        message,
+      ),
     kit.compileTransaction,
     kit.getBase64EncodedWireTransaction,
   );
