@@ -1,6 +1,7 @@
 import { NETWORKS } from '../networks';
 import { checkEvmTransactions } from './evm';
 import { MismatchError, type Decoded, type Intent } from './intent';
+import { checkSolanaTransactions } from './solana';
 
 /**
  * Decodes unsigned transactions, and throws `MismatchError` unless they do what the intent says and
@@ -8,9 +9,9 @@ import { MismatchError, type Decoded, type Intent } from './intent';
  */
 export function checkTransactions(intent: Intent, transactions: readonly string[], now: Date): Decoded {
   try {
-    if (NETWORKS[intent.networkId].chainFamily === 'evm')
-      return checkEvmTransactions(intent, transactions, now);
-    throw new MismatchError('The transaction is for a network that this app cannot check.');
+    return NETWORKS[intent.networkId].chainFamily === 'evm'
+      ? checkEvmTransactions(intent, transactions, now)
+      : checkSolanaTransactions(intent, transactions);
   } catch (error) {
     if (error instanceof MismatchError) throw error;
     throw new MismatchError('The transaction could not be read.', { cause: error });

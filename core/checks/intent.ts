@@ -66,3 +66,8 @@ export interface Decoded {
 export class MismatchError extends Error {
   override readonly name = 'MismatchError';
 }
+
+/** Throws a `MismatchError` that names `what`, unless the condition holds. */
+export function insist(holds: boolean, what: string): asserts holds {
+  if (!holds) throw new MismatchError(`The transaction's ${what} differs from your quote.`);
+}

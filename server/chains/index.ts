@@ -3,13 +3,7 @@ import type { Config } from '@server/config';
 
 import type { Chain, ChainSettings } from './chain';
 import { createEvmChain } from './evm';
-
-/** Reads as a node that is down until the Solana adapter is imported in its place. */
-function createSolanaChain({ feeAddress }: ChainSettings): Chain {
-  const facts = { network: NETWORKS.solana, feeAddress, sponsorAddress: null };
-  const down = (): Promise<never> => Promise.reject(new Error('There is no Solana adapter.'));
-  return new Proxy(facts, { get: (_, key) => (key in facts ? Reflect.get(facts, key) : down) }) as never;
-}
+import { createSolanaChain } from './solana';
 
 /** Makes no RPC call, so the server starts while a node is down. */
 export function createChain(networkId: NetworkId, settings: ChainSettings): Chain {
