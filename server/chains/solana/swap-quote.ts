@@ -83,7 +83,9 @@ export async function quoteSwap(
     repayment,
   };
   const fits = (plan: Plan): boolean =>
-    getTransactionSize(unsignedTransaction(payerOf(intent), owner, instructionsFor(intent, plan, newSeed())));
+    isTransactionWithinSizeLimit(
+      unsignedTransaction(payerOf(intent), owner, instructionsFor(intent, plan, newSeed())),
+    );
 
   const fill = (amountIn > MAX_AMOUNT / 2n ? [] : findRoutes(pools, accounts, fromMint, toMint))
     .map((legs) => fillOn(legs, swapped, slippageBps))
