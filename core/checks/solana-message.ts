@@ -2,56 +2,97 @@ import { base64 } from '@scure/base';
 import { getCompiledTransactionMessageDecoder } from '@solana/transaction-messages';
 import { getTransactionDecoder } from '@solana/transactions';
 
-import { insist } from './intent';
+import { MismatchError } from './intent';
 
-export interface Step {
+export interface Call {
   readonly program: string;
   readonly accounts: readonly string[];
   readonly data: Uint8Array;
 }
 
-/** A transaction's instructions, taken strictly in order. */
-export class SolanaMessage {
-  /** The fee payer first. */
-  readonly signers: readonly string[];
-  private readonly rest: Step[];
-
-  constructor(wire: string) {
-    const { messageBytes } = getTransactionDecoder().decode(base64.decode(wire));
-    const message = getCompiledTransactionMessageDecoder().decode(messageBytes);
-    // Later versions can hide accounts behind lookup tables.
-    insist(message.version === 'legacy', 'form');
-    const at = (index: number): string => message.staticAccounts[index] ?? '';
-    this.signers = message.staticAccounts.slice(0, message.header.numSignerAccounts);
-    this.rest = message.instructions.map(({ programAddressIndex, accountIndices = [], data = [] }) => ({
-      program: at(programAddressIndex),
-      accounts: accountIndices.map(at),
-      data: Uint8Array.from(data),
-    }));
-  }
-
-  get isFinished(): boolean {
-    return this.rest.length === 0;
-  }
-
-  /** The next instruction if it calls one of these programs and starts with the tag. Its data follows the tag. */
-  takeIf(programs: readonly string[], tag: readonly number[]): Step | null {
-    const [next] = this.rest;
-    if (!next || !programs.includes(next.program) || tag.some((byte, index) => next.data[index] !== byte))
-      return null;
-    this.rest.shift();
-    return { ...next, data: next.data.slice(tag.length) };
-  }
-
-  take(programs: readonly string[], tag: readonly number[], what: string): Step {
-    const step = this.takeIf(programs, tag);
-    insist(step !== null, what);
-    return step;
-  }
+/** An instruction's program, the bytes that its data starts with, and its data's length. */
+export interface CallShape {
+  readonly programs: readonly string[];
+  readonly tag: readonly number[];
+  readonly bytes: number | null;
 }
 
-/** A little-endian number in an instruction's data. */
-export function numberAt({ data }: Step, offset: number, bytes = 8): bigint {
-  insist(offset + bytes <= data.length, 'form');
-  return data.slice(offset, offset + bytes).reduceRight((value, byte) => value * 256n + BigInt(byte), 0n);
+const MAX_TRANSACTION_BYTES = 1_232;
+const UNREADABLE = 'The transaction could not be read.';
+
+export function ensure(condition: unknown, difference: string): asserts condition {
+  if (!condition) throw new MismatchError(difference);
+}
+
+export function sameAddresses(found: readonly string[], expected: readonly string[]): boolean {
+  return found.length === expected.length && found.every((address, index) => address === expected[index]);
+}
+
+/** A little-endian integer. */
+export function integerAt(data: Uint8Array, offset: number, bytes = 8): bigint {
+  return data.subarray(offset, offset + bytes).reduceRight((value, byte) => (value << 8n) | BigInt(byte), 0n);
+}
+
+function decode(text: string) {
+  try {
+    const wire = base64.decode(text);
+    const { messageBytes } = getTransactionDecoder().decode(wire);
+    const [message, end] = getCompiledTransactionMessageDecoder().read(messageBytes, 0);
+    if (end === messageBytes.length && wire.length <= MAX_TRANSACTION_BYTES) return message;
+  } catch {
+    // Reported below, like any other bytes that are not one whole transaction.
+  }
+  throw new MismatchError(UNREADABLE);
+}
+
+/** A transaction's instructions, taken one at a time in order, so that none can go unexamined. */
+export class SolanaMessage {
+  /** The fee payer comes first. */
+  readonly signers: readonly string[];
+  private readonly calls: Call[];
+
+  constructor(text: string) {
+    const message = decode(text);
+    ensure(message.version === 'legacy' || message.version === 0, 'The transaction is in an unknown format.');
+    ensure(
+      message.version === 'legacy' || !message.addressTableLookups?.length,
+      'The transaction hides accounts in a lookup table.',
+    );
+    const keys: readonly string[] = message.staticAccounts;
+    this.signers = keys.slice(0, message.header.numSignerAccounts);
+    const used = new Set(this.signers);
+    const keyAt = (index: number): string => {
+      const key = keys[index];
+      ensure(key, UNREADABLE);
+      used.add(key);
+      return key;
+    };
+    this.calls = message.instructions.map(({ programAddressIndex, accountIndices = [], data = [] }) => ({
+      program: keyAt(programAddressIndex),
+      accounts: accountIndices.map(keyAt),
+      data: Uint8Array.from(data),
+    }));
+    ensure(used.size === keys.length, 'The transaction names an account that it has no use for.');
+  }
+
+  /** The next instruction, if it has this shape. */
+  take({ programs, tag, bytes }: CallShape): Call | undefined {
+    const call = this.calls[0];
+    const fits =
+      call &&
+      programs.includes(call.program) &&
+      call.data.length === (bytes ?? call.data.length) &&
+      tag.every((byte, index) => call.data[index] === byte);
+    return fits ? this.calls.shift() : undefined;
+  }
+
+  require(shape: CallShape, purpose: string): Call {
+    const call = this.take(shape);
+    ensure(call, `The transaction does something else where it should ${purpose}.`);
+    return call;
+  }
+
+  requireEnd(): void {
+    ensure(this.calls.length === 0, 'The transaction does more than was quoted.');
+  }
 }

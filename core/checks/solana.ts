@@ -1,187 +1,78 @@
-import { base58 } from '@scure/base';
-
 import { NETWORKS } from '../networks';
-import { NATIVE } from '../token-id';
-import { SOLANA_PROGRAMS, SOLANA_VENUES, TOKEN_PROGRAMS } from '../venues/solana';
-import { tokenAccountOf, wrappingAccountOf } from '../venues/solana-accounts';
-import { rentCeiling, TOKEN_ACCOUNT_BYTES, transactionFee } from '../venues/solana-costs';
-import { insist, type Decoded, type DecodedStep, type Intent, type SwapIntent } from './intent';
-import { numberAt, SolanaMessage, type Step } from './solana-message';
+import { SOLANA_PROGRAMS, TOKEN_PROGRAMS } from '../venues/solana';
+import { tokenAccountOf } from '../venues/solana-accounts';
+import { rentCeiling, transactionFee } from '../venues/solana-costs';
+import type { Decoded, DecodedStep, Intent } from './intent';
+import { ensure, integerAt, sameAddresses, SolanaMessage, type CallShape } from './solana-message';
+import { takeSwap } from './solana-swap';
+import { takeTransfer } from './solana-transfers';
 
-const { system, computeBudget, token, associatedToken } = SOLANA_PROGRAMS;
+const { computeBudget, associatedToken, system } = SOLANA_PROGRAMS;
 const USDC = NETWORKS.solana.usdc.address;
-const TAGS = {
-  unitLimit: [2],
-  unitPrice: [3],
-  openHolding: [1],
-  sendSol: [2, 0, 0, 0],
-  createWithSeed: [3, 0, 0, 0],
-  initialise: [18],
-  sendTokens: [12],
-  close: [9],
-} as const;
+const UNIT_LIMIT: CallShape = { programs: [computeBudget], tag: [2], bytes: 5 };
+const UNIT_PRICE: CallShape = { programs: [computeBudget], tag: [3], bytes: 9 };
+const OPEN_HOLDING: CallShape = { programs: [associatedToken], tag: [1], bytes: 1 };
 
-const holdingsOf = (owner: string, mint: string): string[] =>
-  TOKEN_PROGRAMS.map((program) => tokenAccountOf(owner, mint, program));
-const hasAccounts = (step: Step, ...accounts: string[]): boolean => step.accounts.join() === accounts.join();
-const addressAt = (step: Step, offset: number): string => base58.encode(step.data.slice(offset, offset + 32));
+/** The token accounts that the transaction opens, each with the most that its rent can be. */
+function takeOpenings(message: SolanaMessage, payer: string): { account: string; rent: bigint }[] {
+  const openings = [];
+  for (let call = message.take(OPEN_HOLDING); call; call = message.take(OPEN_HOLDING)) {
+    const [, , owner = '', mint = '', , tokenProgram = ''] = call.accounts;
+    const difference = 'The transaction opens a token account in an unknown way.';
+    ensure(TOKEN_PROGRAMS.includes(tokenProgram), difference);
+    const account = tokenAccountOf(owner, mint, tokenProgram);
+    ensure(sameAddresses(call.accounts, [payer, account, owner, mint, system, tokenProgram]), difference);
+    openings.push({ account, rent: rentCeiling(tokenProgram) });
+  }
+  return openings;
+}
 
-/** Decodes an unsigned transaction, and throws unless it does what the intent says and nothing more. */
+/**
+ * Holds a transaction to what the user agreed. It must be exactly this, in this order: the compute budget,
+ * any new token accounts, the sponsor's repayment, and then the transfer, or the app fee and the swap.
+ */
 export function checkSolanaTransactions(intent: Intent, transactions: readonly string[]): Decoded {
-  const [wire] = transactions;
-  insist(wire !== undefined && transactions.length === 1 && intent.kind !== 'cancel', 'number of steps');
-  const message = new SolanaMessage(wire);
+  const [text] = transactions;
+  ensure(text !== undefined && transactions.length === 1, 'A Solana trade is exactly one transaction.');
+  ensure(intent.networkId === 'solana' && intent.kind !== 'cancel', 'This is not something Solana can do.');
   const { owner, repayment } = intent;
-  insist(message.signers.join() === (repayment ? [repayment.sponsor, owner] : [owner]).join(), 'payer');
+  const payer = repayment?.sponsor ?? owner;
+  const message = new SolanaMessage(text);
+  ensure(
+    sameAddresses(message.signers, repayment ? [payer, owner] : [owner]),
+    'The transaction is paid for, or signed, by someone else.',
+  );
 
-  const units = numberAt(message.take([computeBudget], TAGS.unitLimit, 'network cost'), 0, 4);
-  const price = numberAt(message.take([computeBudget], TAGS.unitPrice, 'network cost'), 0);
-  const networkCostLimit =
-    transactionFee(message.signers.length, Number(units), price) + takeOpenings(message, intent);
-  insist(networkCostLimit <= intent.maxNetworkCost, 'network cost');
+  const unitLimit = integerAt(message.require(UNIT_LIMIT, 'limit its cost').data, 1, 4);
+  const unitPrice = integerAt(message.require(UNIT_PRICE, 'set its priority fee').data, 1);
+  const openings = takeOpenings(message, payer);
+  const networkCostLimit = openings.reduce(
+    (sum, { rent }) => sum + rent,
+    transactionFee(message.signers.length, Number(unitLimit), unitPrice),
+  );
+  ensure(networkCostLimit <= intent.maxNetworkCost, 'The network cost could be higher than quoted.');
 
   const steps: DecodedStep[] = [];
+  const receiving: string[] = [];
+  const pay = (label: string, step: Extract<DecodedStep, { to: string }>): void => {
+    receiving.push(takeTransfer(message, { ...step, label, from: owner, allowDirect: step.kind === 'send' }));
+    steps.push(step);
+  };
   if (repayment) {
-    const { sponsor: to, amount } = repayment;
-    takePayment(message, { owner, token: USDC, amount, accounts: holdingsOf(to, USDC) }, 'gas repayment');
-    steps.push({ kind: 'repay', token: USDC, amount, to });
+    pay('the network cost', { kind: 'repay', token: USDC, amount: repayment.amount, to: repayment.sponsor });
   }
-  if (intent.kind === 'swap') steps.push(...takeSwap(message, intent));
-  else {
-    const { destination: to, amount } = intent;
-    // The destination is a wallet, or itself a token account.
-    takePayment(
-      message,
-      { owner, token: USDC, amount, accounts: [tokenAccountOf(to, USDC), to] },
-      'amount or recipient',
-    );
-    steps.push({ kind: 'send', token: USDC, amount, to });
+  if (intent.kind === 'withdraw') {
+    pay('the withdrawal', { kind: 'send', token: USDC, amount: intent.amount, to: intent.destination });
+  } else {
+    const { from, to, amountIn, fee, minOut } = intent;
+    if (fee > 0n) pay('the app fee', { kind: 'fee', token: from, amount: fee, to: intent.feeAddress });
+    receiving.push(...takeSwap(message, intent, payer));
+    steps.push({ kind: 'swap', token: from, amount: amountIn - fee, forToken: to, minOut });
   }
-  insist(message.isFinished, 'number of steps');
+  message.requireEnd();
+  ensure(
+    openings.every(({ account }) => receiving.includes(account)),
+    'The transaction opens a token account that the trade does not use.',
+  );
   return { steps, networkCostLimit };
-}
-
-/** Only the token accounts that this trade pays into may be opened. Returns the most rent that they lock. */
-function takeOpenings(message: SolanaMessage, intent: Exclude<Intent, { kind: 'cancel' }>): bigint {
-  const allowed =
-    intent.kind === 'swap'
-      ? [`${intent.owner} ${intent.to}`, `${intent.owner} ${USDC}`, `${intent.feeAddress} ${intent.from}`]
-      : [`${intent.destination} ${USDC}`];
-  let rent = 0n;
-  for (let step; (step = message.takeIf([associatedToken], TAGS.openHolding));) {
-    const [payer, , holder, mint, , tokenProgram = ''] = step.accounts;
-    insist(
-      payer === message.signers[0] &&
-        allowed.includes(`${holder} ${mint}`) &&
-        TOKEN_PROGRAMS.includes(tokenProgram),
-      'new account',
-    );
-    rent += rentCeiling(tokenProgram);
-  }
-  return rent;
-}
-
-interface Payment {
-  readonly owner: string;
-  readonly token: string;
-  readonly amount: bigint;
-  /** Where it may go. */
-  readonly accounts: readonly string[];
-}
-
-function takePayment(
-  message: SolanaMessage,
-  { owner, token: mint, amount, accounts }: Payment,
-  what: string,
-): void {
-  const step =
-    mint === NATIVE
-      ? message.take([system], TAGS.sendSol, what)
-      : message.take(TOKEN_PROGRAMS, TAGS.sendTokens, what);
-  const isAddressed = (to: string): boolean =>
-    mint === NATIVE
-      ? hasAccounts(step, owner, to)
-      : hasAccounts(step, tokenAccountOf(owner, mint, step.program), mint, to, owner);
-  insist(numberAt(step, 0) === amount && accounts.some(isAddressed), what);
-}
-
-function takeSwap(message: SolanaMessage, intent: SwapIntent): DecodedStep[] {
-  const { owner, from, to, fee, feeAddress, minOut, repayment } = intent;
-  const swapped = intent.amountIn - fee;
-  if (fee > 0n) {
-    const accounts = from === NATIVE ? [feeAddress] : holdingsOf(feeAddress, from);
-    takePayment(message, { owner, token: from, amount: fee, accounts }, 'fee');
-  }
-  const wrapping = takeWrapping(message, owner, from === NATIVE ? swapped : 0n);
-  const wrapped = wrapping ? [wrapping.account] : [];
-  const own = (mint: string): string[] => (mint === NATIVE ? wrapped : holdingsOf(owner, mint));
-
-  const first = takeHop(message, owner);
-  insist(first !== null && own(from).includes(first.source), 'token');
-  insist(first.amountIn === swapped, 'amount');
-  const second = takeHop(message, owner);
-  if (second) {
-    // The second hop spends only what the first is sure to deliver.
-    const isLinked = second.source === first.destination && second.amountIn === first.minOut;
-    insist(isLinked && [...wrapped, ...own(USDC)].includes(second.source), 'route');
-  }
-  insist(own(to).includes((second ?? first).destination), 'recipient');
-  insist((second ?? first).minOut === minOut, 'minimum');
-
-  if (wrapping) {
-    insist(
-      hasAccounts(message.take([token], TAGS.close, 'recipient'), wrapping.account, owner, owner),
-      'recipient',
-    );
-    if (repayment)
-      takePayment(
-        message,
-        { owner, token: NATIVE, amount: wrapping.rent, accounts: [repayment.sponsor] },
-        'gas repayment',
-      );
-  }
-  return [
-    { kind: 'fee', token: from, amount: fee, to: feeAddress },
-    { kind: 'swap', token: from, amount: swapped, forToken: to, minOut },
-  ];
-}
-
-/** A temporary wrapped-SOL account that only the owner controls, holding `amount` above its rent. */
-function takeWrapping(
-  message: SolanaMessage,
-  owner: string,
-  amount: bigint,
-): { account: string; rent: bigint } | null {
-  const create = message.takeIf([system], TAGS.createWithSeed);
-  if (!create) return null;
-  const seedEnd = 40 + Number(numberAt(create, 32));
-  const account = wrappingAccountOf(owner, create.data.slice(40, seedEnd));
-  const rent = numberAt(create, seedEnd) - amount;
-  insist(create.accounts[0] === message.signers[0] && create.accounts[1] === account, 'temporary account');
-  insist(
-    rent >= 0n && rent <= rentCeiling(token) && numberAt(create, seedEnd + 8) === BigInt(TOKEN_ACCOUNT_BYTES),
-    'amount',
-  );
-
-  const initialise = message.take([token], TAGS.initialise, 'temporary account');
-  insist(
-    hasAccounts(initialise, account, NETWORKS.solana.wrappedNative) && addressAt(initialise, 0) === owner,
-    'temporary account',
-  );
-  return { account, rent };
-}
-
-function takeHop(
-  message: SolanaMessage,
-  owner: string,
-): { source: string; destination: string; amountIn: bigint; minOut: bigint } | null {
-  for (const { program, swapTag, accounts: at } of Object.values(SOLANA_VENUES)) {
-    const step = message.takeIf([program], swapTag);
-    if (!step) continue;
-    const { accounts } = step;
-    insist(accounts.length === at.count && accounts[at.user] === owner, 'exchange');
-    const [source = '', destination = ''] = [accounts[at.source], accounts[at.destination]];
-    return { source, destination, amountIn: numberAt(step, 0), minOut: numberAt(step, 8) };
-  }
-  return null;
 }

@@ -1,91 +1,159 @@
 import { LRUCache } from 'lru-cache';
 
-import { tokenAccountOf } from '@core/venues/solana-accounts';
-
 import type { Deposit, DepositLedger } from '../chain';
-import { readTokenAccount } from './accounts';
+import { balanceIn } from './accounts';
+import { holdingOf } from './holdings';
 import { USDC } from './instructions';
-import { readLanded } from './landed';
-import { FINALIZED, readAccounts, type Rpc } from './rpc';
+import { accountsAt, finalTransaction, tokenGain, type LandedTransaction } from './queries';
+import { all, call, type Query, type Rpc } from './rpc';
 
-const WALLETS_A_PASS = 100;
-const SIGNATURES_A_PAGE = 1_000;
-const TRANSACTIONS_A_WALLET = 25;
-/** A deposit that is spent at once leaves the balance as it was, so history is also read this often. */
-const RECHECK_MS = 30_000;
-const MAX_REMEMBERED = 200_000;
+export const DEPOSIT_SCAN = {
+  walletsPerPass: 200,
+  /** Wallets whose history one pass reads, and how much of each. */
+  historiesPerPass: 25,
+  signaturesPerPage: 20,
+  /** Money that came and went between two looks leaves the balance as it was, so a few are read regardless. */
+  rereadsPerPass: 5,
+  rereadAfterMs: 15_000,
+  rememberedWallets: 200_000,
+} as const;
 
-interface Listed {
+/** How far one wallet's USDC account has been read. History comes newest first. */
+interface Cursor {
+  /** This signature and all before it are done. */
+  readonly done: string | null;
+  /** The balance seen just before that reading began. */
+  readonly balance: string;
+  /** Set part of the way through a long history: everything from `newest` back to `oldest` is done too. */
+  readonly paging: { readonly newest: string; readonly oldest: string } | null;
+}
+
+interface Watched {
+  readonly owner: string;
+  readonly account: string;
+  readonly cursor: Cursor | null;
+  readonly balance: string;
+}
+
+interface HistoryItem {
   readonly signature: string;
   readonly err: unknown;
 }
 
-/** Watches USDC token accounts, whose history has every deposit. An owner's own history does not. */
-export function createDepositScanner(rpc: Rpc): (ledger: DepositLedger) => Promise<boolean> {
-  const accountOf = new LRUCache<string, string>({
-    max: MAX_REMEMBERED,
-    memoMethod: (owner) => tokenAccountOf(owner, USDC.mint),
+const cursorKey = (owner: string): string => `usdc:${owner}`;
+
+function nextPage({ account, cursor }: Watched): Query<HistoryItem[]> {
+  return call('getSignaturesForAddress', account, {
+    commitment: 'finalized',
+    limit: DEPOSIT_SCAN.signaturesPerPage,
+    ...(cursor?.done && { until: cursor.done }),
+    ...(cursor?.paging && { before: cursor.paging.oldest }),
   });
-  const caughtUpAt = new LRUCache<string, bigint>({ max: MAX_REMEMBERED, ttl: RECHECK_MS });
+}
 
-  /** Oldest first. */
-  async function signaturesAfter(account: string, until: string | undefined): Promise<Listed[]> {
-    const all: Listed[] = [];
-    for (;;) {
-      const range = { until, before: all.at(-1)?.signature, limit: SIGNATURES_A_PAGE };
-      const page = await rpc<Listed[]>('getSignaturesForAddress', account, { ...FINALIZED, ...range });
-      all.push(...page);
-      if (page.length < SIGNATURES_A_PAGE) return all.reverse();
-    }
-  }
+function advance({ cursor, balance }: Watched, page: readonly HistoryItem[]): Cursor {
+  const done = cursor?.done ?? null;
+  const newest = cursor?.paging?.newest ?? page[0]?.signature;
+  const oldest = page[DEPOSIT_SCAN.signaturesPerPage - 1]?.signature;
+  // A balance that changed with no history behind it came from a node ahead of this one: it stays unexplained.
+  const explained = cursor?.paging || page.length === 0 ? (cursor?.balance ?? '0') : balance;
+  return newest && oldest
+    ? { done, balance: explained, paging: { newest, oldest } }
+    : { done: newest ?? done, balance: explained, paging: null };
+}
 
-  async function readWallet(
-    owner: string,
-    cursor: string | undefined,
-  ): Promise<{ deposits: Deposit[]; last: string | undefined; isDone: boolean }> {
-    const account = accountOf.memo(owner);
-    const waiting = await signaturesAfter(account, cursor);
-    const batch = waiting.slice(0, TRANSACTIONS_A_WALLET);
-    const deposits = await Promise.all(
-      batch.map(async ({ signature: txHash, err }): Promise<Deposit> => {
-        const landed = err ? null : await readLanded(rpc, txHash);
-        if (!err && !landed) throw new Error('The node lists a transaction that it cannot show yet.');
-        return { owner, txHash, amount: landed?.tokensGained(({ address }) => address === account) ?? 0n };
-      }),
-    );
-    return { deposits, last: batch.at(-1)?.signature, isDone: batch.length === waiting.length };
-  }
+/** Zero for a transaction that the wallet signed itself: that is a trade, here or with exported keys. */
+function depositIn(landed: LandedTransaction, { owner, account }: Watched): bigint {
+  const { accountKeys, header } = landed.transaction.message;
+  if (accountKeys.slice(0, header.numRequiredSignatures).includes(owner)) return 0n;
+  const { writable = [], readonly = [] } = landed.meta.loadedAddresses ?? {};
+  const index = [...accountKeys, ...writable, ...readonly].indexOf(account);
+  return tokenGain(landed, ({ accountIndex }) => accountIndex === index);
+}
 
-  return async (ledger) => {
-    const owners = await ledger.walletsDue(WALLETS_A_PASS);
-    const accounts = await readAccounts(
-      rpc,
-      owners.map((owner) => accountOf.memo(owner)),
-      FINALIZED,
-    );
-    const changed = owners.flatMap((owner) => {
-      const balance = readTokenAccount(accounts.get(accountOf.memo(owner)))?.amount;
-      return balance === undefined || caughtUpAt.get(owner) === balance ? [] : [{ owner, balance }];
+/**
+ * Watches each wallet's USDC token account, since a transfer need not name the wallet itself. One call reads a
+ * hundred balances, and history is read where a balance is not the one its cursor accounts for.
+ */
+export class DepositScanner {
+  private readonly readAt = new LRUCache<string, number>({ max: DEPOSIT_SCAN.rememberedWallets });
+  /** Wallets that the last pass could not finish. Only a short cut: their cursors would bring them back. */
+  private waiting: string[] = [];
+
+  constructor(private readonly rpc: Rpc) {}
+
+  async scan(ledger: DepositLedger): Promise<boolean> {
+    const carried = this.waiting.splice(0);
+    const owners = [...new Set([...carried, ...(await ledger.walletsDue(DEPOSIT_SCAN.walletsPerPass))])];
+    const { changed, unchanged } = await this.compareBalances(owners, ledger);
+    const reading = [...changed.slice(0, DEPOSIT_SCAN.historiesPerPass), ...this.longestUnread(unchanged)];
+
+    const [pages] = await this.rpc.ask(all(reading.map(nextPage)));
+    const signatures = [...new Set(pages.flat().flatMap(({ signature, err }) => (err ? [] : signature)))];
+    const [landed] = await this.rpc.ask(all(signatures.map(finalTransaction)));
+    const transactions = new Map(signatures.map((signature, index) => [signature, landed[index]]));
+
+    const deposits: Deposit[] = [];
+    const cursors = new Map<string, string>();
+    const unfinished = changed.slice(DEPOSIT_SCAN.historiesPerPass).map(({ owner }) => owner);
+    reading.forEach((watched, index) => {
+      const { owner } = watched;
+      const page = pages[index] ?? [];
+      // A node that lists a transaction it cannot show is behind another. The cursor stays for the next pass.
+      if (page.some(({ signature, err }) => !err && !transactions.get(signature))) return;
+      for (const { signature } of page.toReversed()) {
+        const transaction = transactions.get(signature);
+        const amount = transaction ? depositIn(transaction, watched) : 0n;
+        if (amount > 0n) deposits.push({ owner, txHash: signature, amount });
+      }
+      const cursor = advance(watched, page);
+      if (page.length > 0 || watched.cursor?.paging) cursors.set(cursorKey(owner), JSON.stringify(cursor));
+      if (cursor.paging || watched.cursor?.paging) unfinished.push(owner);
+      this.readAt.set(owner, Date.now());
     });
-    if (changed.length === 0) return false;
 
-    const cursors = await ledger.cursors(changed.map(({ owner }) => owner));
-    // One wallet that cannot be read must not hold up the others. It is tried again on the next pass.
-    const results = await Promise.allSettled(
-      changed.map(async (wallet) => ({
-        ...wallet,
-        ...(await readWallet(wallet.owner, cursors.get(wallet.owner))),
-      })),
-    );
-    const read = results.flatMap((result) => (result.status === 'fulfilled' ? [result.value] : []));
-    await ledger.record(
-      read.flatMap(({ deposits }) => deposits),
-      new Map(read.flatMap(({ owner, last }) => (last ? [[owner, last]] : []))),
-    );
-    for (const { owner, balance, isDone } of read) if (isDone) caughtUpAt.set(owner, balance);
+    if (cursors.size > 0) await ledger.record(deposits, cursors);
+    this.waiting = unfinished.slice(0, DEPOSIT_SCAN.walletsPerPass);
+    return cursors.size > 0 && unfinished.length > 0;
+  }
 
-    const failed = results.find((result) => result.status === 'rejected');
-    if (failed) throw failed.reason;
-    return read.some(({ isDone }) => !isDone);
-  };
+  /** A wallet that has never had a USDC account is in neither list. */
+  private async compareBalances(
+    owners: readonly string[],
+    ledger: DepositLedger,
+  ): Promise<Record<'changed' | 'unchanged', Watched[]>> {
+    const holdings = owners.map((owner) => holdingOf(owner, USDC));
+    const [stored, [accounts]] = await Promise.all([
+      ledger.cursors(owners.map(cursorKey)),
+      this.rpc.ask(
+        accountsAt(
+          holdings.map(({ address }) => address),
+          'finalized',
+        ),
+      ),
+    ]);
+    const changed: Watched[] = [];
+    const unchanged: Watched[] = [];
+    for (const { owner, address: account } of holdings) {
+      const text = stored.get(cursorKey(owner));
+      if (!text && !accounts.has(account)) continue;
+      const cursor = text ? (JSON.parse(text) as Cursor) : null;
+      const balance = String(balanceIn(accounts.get(account), owner));
+      (cursor?.balance === balance && !cursor.paging ? unchanged : changed).push({
+        owner,
+        account,
+        cursor,
+        balance,
+      });
+    }
+    return { changed, unchanged };
+  }
+
+  private longestUnread(wallets: readonly Watched[]): Watched[] {
+    const readAt = ({ owner }: Watched): number => this.readAt.get(owner) ?? 0;
+    return wallets
+      .filter((watched) => Date.now() - readAt(watched) >= DEPOSIT_SCAN.rereadAfterMs)
+      .sort((a, b) => readAt(a) - readAt(b))
+      .slice(0, DEPOSIT_SCAN.rereadsPerPass);
+  }
 }

@@ -1,101 +1,102 @@
+import { base58 } from '@scure/base';
 import { isAddress } from '@solana/kit';
 
-import type { ListedToken } from '@core/catalogue';
-import { toDecimal } from '@core/money';
-import { NATIVE } from '@core/token-id';
-import { SOLANA_VENUES } from '@core/venues/solana';
-import { tokenAccountOf } from '@core/venues/solana-accounts';
+import { asciiBytes, derivedAddress } from '@core/venues/solana-accounts';
 
-import type { Chain, Finding, InspectedToken } from '../chain';
+import type { InspectedToken } from '../chain';
 import { ChainRefusal } from '../refusal';
-import { readMint, readTokenAccount } from './accounts';
-import { USDC, WRAPPED_SOL } from './instructions';
-import type { PoolFinder } from './market';
-import { reserveFor } from './plan';
-import { readAccounts, readTariff, type Rpc } from './rpc';
+import { readMint, type Account, type Mint } from './accounts';
+import type { Adapter } from './adapter';
+import { WRAPPED_SOL } from './instructions';
+import { DERIVED_TIERS, derivedPools, poolsOf } from './listings';
+import { accountsAt } from './queries';
 
-/** Token-2022 extension types that let a mint take, stop or seize what a quote promises. */
-const UNSAFE_EXTENSIONS = new Map([
-  [1, 'a transfer fee'],
-  [9, 'a ban on transfers'],
-  [12, 'a permanent delegate'],
-  [14, 'a transfer hook'],
+/** Adding a token looks through more of the CPMM's fee tiers than a quote does, and pins what it finds. */
+const SEARCHED_TIERS = 16;
+
+/** Token-2022 extensions, by type, under which a holder may not get or keep what a quote says. */
+const REFUSED_EXTENSIONS: ReadonlyMap<number, string> = new Map([
+  [1, 'charges a transfer fee'],
+  [9, 'cannot be transferred'],
+  [10, 'bears interest, so its amounts would be shown wrongly'],
+  [12, "has a permanent delegate, who can take anyone's tokens"],
+  [14, 'runs a transfer hook'],
+  [25, 'scales its amounts, so they would be shown wrongly'],
+  [26, 'can be paused by its issuer'],
 ]);
+const DEFAULT_STATE = { extension: 6, frozen: 2 } as const;
+const TRANSFER_HOOK = 14;
 
-const refusal = (message: string): ChainRefusal => new ChainRefusal('unsupported_token', message);
+/** Both kinds of metadata hold two addresses, then the name and the symbol. Metaplex's starts with a tag. */
+const EMBEDDED_METADATA = { extension: 19, nameAt: 64 } as const;
+const METAPLEX = { program: 'metaqbxxUerdq28cj1RbAWkYQm3ybzjb6a8bt518x1s', nameAt: 65 } as const;
+
+function refuse(message: string): never {
+  throw new ChainRefusal('unsupported_token', message);
+}
+
+/** Why the token cannot be traded safely, to follow "This token". */
+export function hazardOf({ extensions }: Mint): string | null {
+  if (extensions.get(DEFAULT_STATE.extension)?.[0] === DEFAULT_STATE.frozen)
+    return 'freezes every new account';
+  for (const [type, reason] of REFUSED_EXTENSIONS) {
+    const contents = extensions.get(type);
+    // A hook with neither a program nor anyone who could set one can never run.
+    if (contents && (type !== TRANSFER_HOOK || contents.some((byte) => byte !== 0))) return reason;
+  }
+  return null;
+}
+
+function readNames(mint: Mint, metaplex: Account | undefined): Pick<InspectedToken, 'name' | 'symbol'> {
+  let rest =
+    mint.extensions.get(EMBEDDED_METADATA.extension)?.subarray(EMBEDDED_METADATA.nameAt) ??
+    (metaplex?.program === METAPLEX.program ? metaplex.data.subarray(METAPLEX.nameAt) : Buffer.alloc(0));
+  const nextText = (): string | null => {
+    const end = rest.length < 4 ? 0 : 4 + rest.readUInt32LE(0);
+    const text = rest.toString('utf8', 4, end).replaceAll('\0', '').trim();
+    rest = rest.subarray(end);
+    return text || null;
+  };
+  return { name: nextText(), symbol: nextText() };
+}
 
 export async function inspectToken(
-  rpc: Rpc,
-  findPools: PoolFinder,
+  { rpc }: Adapter,
   contractAddress: string,
   pinned: readonly string[],
 ): Promise<InspectedToken> {
-  const invalid = [contractAddress, ...pinned].find((address) => !isAddress(address));
-  if (invalid !== undefined) throw refusal(`${invalid} is not a Solana address.`);
-  const mint = readMint((await readAccounts(rpc, [contractAddress])).get(contractAddress));
-  if (!mint) throw refusal(`There is no token mint at ${contractAddress}.`);
-  const unsafe = [...mint.extensions.keys()].flatMap((type) => UNSAFE_EXTENSIONS.get(type) ?? []);
-  if (unsafe.length > 0) throw refusal(`That token has ${unsafe.join(' and ')}, so it cannot be listed.`);
+  const malformed = [contractAddress, ...pinned].find((text): boolean => !isAddress(text));
+  if (malformed !== undefined) refuse(`"${malformed}" is not a Solana address.`);
+  if (contractAddress === WRAPPED_SOL.mint) refuse('Wrapped SOL is traded as SOL, which is always listed.');
 
-  const pools = (await findPools([{ contractAddress, pools: pinned }])).map(({ address }) => address);
-  const stray = pinned.find((address) => !pools.includes(address));
-  if (stray) throw refusal(`${stray} is not a Raydium pool of this token with USDC or SOL.`);
-  if (pools.length === 0)
-    throw refusal('That token has no Raydium CPMM pool with USDC or SOL. Pin an AMM v4 pool with --pool.');
-  return { contractAddress, decimals: mint.decimals, pools, symbol: null, name: null };
-}
-
-export async function diagnose(
-  rpc: Rpc,
-  { feeAddress, sponsorAddress }: Pick<Chain, 'feeAddress' | 'sponsorAddress'>,
-  tokens: readonly ListedToken[],
-): Promise<Finding[]> {
-  const listed = tokens.filter(({ contractAddress }) => contractAddress !== NATIVE);
-  const venues = Object.values(SOLANA_VENUES);
-  const [known, tariff] = await Promise.all([
-    readAccounts(rpc, [
-      ...venues.map(({ program }) => program),
-      ...listed.map(({ contractAddress }) => contractAddress),
-    ]),
-    readTariff(rpc),
-  ]);
-  const feeAccountOf = ({ contractAddress: mint }: ListedToken): string =>
-    tokenAccountOf(feeAddress, mint, known.get(mint)?.program);
-  const sponsorAccounts =
-    sponsorAddress === null ? [] : [sponsorAddress, tokenAccountOf(sponsorAddress, USDC.mint)];
-  const held = await readAccounts(rpc, [feeAddress, ...listed.map(feeAccountOf), ...sponsorAccounts]);
-
-  const lacking = (check: string, names: readonly string[]): Finding => ({
-    check,
-    ok: names.length === 0,
-    detail: names.length ? `wrong or missing: ${names.join(', ')}` : 'as expected',
-  });
-  const symbolsWhere = (isWrong: (token: ListedToken) => boolean): string[] =>
-    listed.filter(isWrong).map(({ symbol }) => symbol);
-  function funded(check: string, address: string, least: bigint): Finding {
-    const lamports = held.get(address)?.lamports ?? 0n;
-    return { check, ok: lamports >= least, detail: `${toDecimal(lamports, WRAPPED_SOL.decimals)} SOL` };
-  }
-  const [sponsor, sponsorUsdc = ''] = sponsorAccounts;
-  return [
-    lacking(
-      'contract code',
-      venues.filter(({ program }) => !known.get(program)?.executable).map(({ name }) => name),
-    ),
-    lacking(
-      'token decimals',
-      symbolsWhere((token) => readMint(known.get(token.contractAddress))?.decimals !== token.decimals),
-    ),
-    lacking(
-      "fee address's token accounts",
-      symbolsWhere((token) => !readTokenAccount(held.get(feeAccountOf(token)))),
-    ),
-    funded("fee address's SOL", feeAddress, tariff.floor),
-    ...(sponsor
-      ? [
-          funded('sponsor balance', sponsor, reserveFor(tariff)),
-          lacking("sponsor's token account", held.has(sponsorUsdc) ? [] : ['USDC']),
-        ]
-      : []),
+  const candidates = [...pinned, ...derivedPools(contractAddress, SEARCHED_TIERS)];
+  const metadataSeeds = [
+    asciiBytes('metadata'),
+    base58.decode(METAPLEX.program),
+    base58.decode(contractAddress),
   ];
+  const metadata = derivedAddress(METAPLEX.program, metadataSeeds).address;
+  const [accounts] = await rpc.ask(accountsAt([contractAddress, metadata, ...candidates]));
+
+  const mint = readMint(accounts.get(contractAddress));
+  if (!mint) refuse(`${contractAddress} is not a token's mint on Solana.`);
+  const hazard = hazardOf(mint);
+  if (hazard) refuse(`This token ${hazard}.`);
+
+  const found = poolsOf(contractAddress, candidates, accounts).map((pool) => pool.address);
+  const stray = pinned.find((address) => !found.includes(address));
+  if (stray) refuse(`${stray} is not a Raydium CPMM or AMM v4 pool that pairs this token with SOL or USDC.`);
+  if (found.length === 0) {
+    throw new ChainRefusal(
+      'no_route',
+      'No Raydium CPMM pool pairs this token with SOL or USDC. If it has an AMM v4 pool, name that.',
+    );
+  }
+  const derived = derivedPools(contractAddress, DERIVED_TIERS);
+  return {
+    contractAddress,
+    decimals: mint.decimals,
+    pools: found.filter((address) => !derived.includes(address)),
+    ...readNames(mint, accounts.get(metadata)),
+  };
 }

@@ -1,66 +1,106 @@
 import type { Intent } from '@core/checks/intent';
-import { NATIVE, tokenIdOf } from '@core/token-id';
 import { SOLANA_PROGRAMS, TOKEN_PROGRAMS, venueOfProgram } from '@core/venues/solana';
 
-import type { Outcome, Submission } from '../chain';
+import type { Costs, Outcome, Submission } from '../chain';
+import type { Adapter, SubmissionContext } from './adapter';
 import { WRAPPED_SOL } from './instructions';
-import { readLanded, type Landed } from './landed';
-import { FINALIZED, type InContext, type Rpc } from './rpc';
-import type { Stored } from './submit';
+import { mintOf, tokenIdOfMint } from './listings';
+import {
+  finalTransaction,
+  tokenGain,
+  type InContext,
+  type LandedTransaction,
+  type TransactionError,
+} from './queries';
+import { call, mapped, type Query } from './rpc';
 
-/** The system and token programs share this code for too small a balance. */
+/** The system and token programs both use this code for a balance that is too low. */
 const INSUFFICIENT_FUNDS = 1;
+const PLAIN_PROGRAMS = [SOLANA_PROGRAMS.system, SOLANA_PROGRAMS.associatedToken, ...TOKEN_PROGRAMS];
 
-export async function readOutcome(rpc: Rpc, intent: Intent, { hash, context }: Submission): Promise<Outcome> {
-  const stored = context as unknown as Stored;
-  // The height is read first, and history counts only from a node that has come at least as far.
-  const final = await rpc<{ blockHeight: number; absoluteSlot: number }>('getEpochInfo', FINALIZED);
-  const statuses = await rpc<InContext<unknown[]>>('getSignatureStatuses', [hash], {
-    searchTransactionHistory: true,
-  });
-  if (!statuses.value[0]) {
-    const isExpired =
-      final.blockHeight > stored.lastValidBlockHeight && statuses.context.slot >= final.absoluteSlot;
-    return isExpired
-      ? { state: 'void', ending: 'expired', networkCost: 0n, advance: 0n, repaid: 0n }
-      : { state: 'unseen' };
-  }
-  const landed = await readLanded(rpc, hash);
-  return landed ? outcomeOf(intent, stored, landed) : { state: 'confirming' };
+function endingOf(
+  error: TransactionError,
+  { transaction: { message } }: LandedTransaction,
+): 'slippage' | 'funds' | 'reverted' {
+  if (typeof error === 'string') return 'reverted';
+  if ('InsufficientFundsForRent' in error) return 'funds';
+  const [index = -1, cause] = error.InstructionError ?? [];
+  const code = typeof cause === 'object' ? cause.Custom : undefined;
+  const program = message.accountKeys[message.instructions[index]?.programIdIndex ?? -1] ?? '';
+  const venue = venueOfProgram(program);
+  if (code === undefined) return 'reverted';
+  if (code === venue?.slippageError) return 'slippage';
+  const fundsErrors = venue?.fundsErrors ?? (PLAIN_PROGRAMS.includes(program) ? [INSUFFICIENT_FUNDS] : []);
+  return fundsErrors.includes(code) ? 'funds' : 'reverted';
 }
 
-function outcomeOf(intent: Intent, { openings, middleMint, recipient }: Stored, landed: Landed): Outcome {
-  const { owner, repayment } = intent;
-  const networkCost = openings.reduce((sum, address) => sum + landed.lamportsGained(address), landed.fee);
-  const costs = { networkCost, advance: repayment ? networkCost : 0n };
-  if (landed.failure) return { state: 'reverted', ending: whyFailed(landed.failure), ...costs, repaid: 0n };
+function settle(intent: Intent, { middleMint }: SubmissionContext, landed: LandedTransaction): Outcome {
+  const { meta } = landed;
+  const lamportGain = (index: number): bigint =>
+    BigInt(meta.postBalances[index] ?? 0) - BigInt(meta.preBalances[index] ?? 0);
+  const opened = meta.postTokenBalances.filter(
+    ({ accountIndex }) => !meta.preTokenBalances.some((before) => before.accountIndex === accountIndex),
+  );
+  const networkCost = opened.reduce(
+    (sum, { accountIndex }) => sum + lamportGain(accountIndex),
+    BigInt(meta.fee),
+  );
+  const costs: Costs = { networkCost, advance: intent.repayment ? networkCost : 0n, repaid: 0n };
+  if (meta.err) return { state: 'reverted', ending: endingOf(meta.err, landed), ...costs };
 
-  const succeeded = { state: 'succeeded', ...costs, repaid: repayment?.amount ?? 0n } as const;
+  const succeeded = { state: 'succeeded', ...costs, repaid: intent.repayment?.amount ?? 0n } as const;
   if (intent.kind !== 'swap') {
     return {
       ...succeeded,
-      amountOut: landed.tokensGained(({ address }) => address === recipient),
+      amountOut: intent.kind === 'withdraw' ? intent.amount : 0n,
       fee: 0n,
       leftover: null,
     };
   }
-  const gained = (token: string): bigint =>
-    token === NATIVE
-      ? landed.lamportsGained(owner) + networkCost - costs.advance
-      : landed.tokensGained((account) => account.owner === owner && account.mint === token);
-  const middle = middleMint === WRAPPED_SOL.mint ? NATIVE : middleMint;
-  const leftover = middle === null ? null : { tokenId: tokenIdOf('solana', middle), amount: gained(middle) };
-  return { ...succeeded, amountOut: gained(intent.to), fee: intent.fee, leftover };
+  const received = (mint: string): bigint =>
+    mint === WRAPPED_SOL.mint
+      ? lamportGain(landed.transaction.message.accountKeys.indexOf(intent.owner)) +
+        networkCost -
+        costs.advance
+      : tokenGain(landed, (balance) => balance.owner === intent.owner && balance.mint === mint);
+  return {
+    ...succeeded,
+    amountOut: received(mintOf(intent.to)),
+    fee: intent.fee,
+    leftover: middleMint ? { tokenId: tokenIdOfMint(middleMint), amount: received(middleMint) } : null,
+  };
 }
 
-function whyFailed({
-  program = '',
-  code = -1,
-}: NonNullable<Landed['failure']>): 'slippage' | 'funds' | 'reverted' {
-  const venue = venueOfProgram(program);
-  if (code === venue?.slippageError) return 'slippage';
-  const movesFunds = program === SOLANA_PROGRAMS.system || TOKEN_PROGRAMS.includes(program);
-  return venue?.fundsErrors.includes(code) || (movesFunds && code === INSUFFICIENT_FUNDS)
-    ? 'funds'
-    : 'reverted';
+function statusOf(signature: string): Query<{ isKnown: boolean; asOfSlot: number }> {
+  const statuses = call<InContext<unknown[]>>('getSignatureStatuses', [signature], {
+    searchTransactionHistory: true,
+  });
+  return mapped(statuses, ({ context, value }) => ({ isKnown: value[0] !== null, asOfSlot: context.slot }));
+}
+
+export async function outcome({ rpc }: Adapter, intent: Intent, submission: Submission): Promise<Outcome> {
+  const context = submission.context as SubmissionContext;
+  const [landed, status, finalized] = await rpc.ask(
+    finalTransaction(submission.hash),
+    statusOf(submission.hash),
+    call<{ blockHeight: number; absoluteSlot: number }>('getEpochInfo', { commitment: 'finalized' }),
+  );
+  if (landed) return settle(intent, context, landed);
+  if (status.isKnown) return { state: 'confirming' };
+  if (!(finalized.blockHeight > context.lastValidBlockHeight)) return { state: 'unseen' };
+
+  // It can no longer land, but it may have done so unseen: one URL can be several nodes at different heights.
+  // Its absence counts only when asked afterwards, of a node that has got that far and remembers that far back.
+  const [again, oldestSlot] = await rpc.ask(
+    statusOf(submission.hash),
+    call<number>('getFirstAvailableBlock'),
+  );
+  if (again.isKnown) return { state: 'confirming' };
+  if (!(again.asOfSlot >= finalized.absoluteSlot)) return { state: 'unseen' };
+  if (oldestSlot > context.builtAtSlot) {
+    throw new Error(
+      `The Solana node's history starts at slot ${oldestSlot}, too late to settle ${submission.hash}.`,
+    );
+  }
+  return { state: 'void', ending: 'expired', networkCost: 0n, advance: 0n, repaid: 0n };
 }

@@ -1,63 +1,92 @@
 import { minimumOut } from '@core/money';
 
 import type { Accounts } from './accounts';
-import { otherSide, outAtSpotOn, swapOn, type Curve } from './curve';
-import { HUBS } from './market';
-import type { Leg } from './plan';
+import { otherSide, outAtSpotOn, swapOn, type Curve, type Side } from './curve';
+import { HUBS } from './listings';
 import { readCurve, sideOf, type Pool } from './pools';
 
-/** The second hop spends the first's minimum, so a wide tolerance there would leave much of the amount unswapped. */
-const FIRST_HOP_TOLERANCE_BPS = 30;
+export const MAX_U64 = 2n ** 64n - 1n;
 
-export interface PricedLeg extends Leg {
+/**
+ * A second swap can only spend a fixed amount, so it spends the first one's minimum. That minimum sits this
+ * far under the first one's output, whatever the user's slippage, and the difference stays with the user.
+ */
+const FIRST_LEG_TOLERANCE_BPS = 20;
+
+export interface OpenPool {
+  readonly pool: Pool;
   readonly curve: Curve;
 }
 
-export interface Fill {
-  readonly legs: readonly PricedLeg[];
+export interface Leg extends OpenPool {
+  readonly sideIn: Side;
+  readonly amountIn: bigint;
   readonly amountOut: bigint;
-  readonly outAtSpot: bigint;
-  /** Of two hops: what the second spends, and what the first delivers beyond that. */
-  readonly middle: { readonly amount: bigint; readonly leftover: bigint } | null;
-  /** The way back, on the pools as this swap leaves them. */
-  readonly back: readonly PricedLeg[];
+  readonly after: Curve;
 }
 
-export const mintOut = ({ pool, sideIn }: Leg): string => pool.mints[otherSide(sideIn)];
+export interface Route {
+  readonly legs: readonly [Leg] | readonly [Leg, Leg];
+  readonly amountOut: bigint;
+}
 
-/** Every direct route and every route through SOL or USDC, over the pools that are open. */
-export function findRoutes(
-  pools: readonly Pool[],
-  accounts: Accounts,
+export const passedOn = (firstLegOut: bigint): bigint => minimumOut(firstLegOut, FIRST_LEG_TOLERANCE_BPS);
+export const mintIn = ({ pool, sideIn }: Pick<Leg, 'pool' | 'sideIn'>): string => pool.mints[sideIn];
+export const mintOut = ({ pool, sideIn }: Pick<Leg, 'pool' | 'sideIn'>): string =>
+  pool.mints[otherSide(sideIn)];
+
+/** Those of the pools that would take a swap now. */
+export function openPools(pools: readonly Pool[], accounts: Accounts): OpenPool[] {
+  return pools.flatMap((pool) => {
+    const curve = readCurve(pool, accounts);
+    return curve ? [{ pool, curve }] : [];
+  });
+}
+
+function best<Option extends { amountOut: bigint }>(options: readonly Option[]): Option | null {
+  return options.reduce<Option | null>(
+    (top, next) => (top && top.amountOut >= next.amountOut ? top : next),
+    null,
+  );
+}
+
+function bestLeg(pools: readonly OpenPool[], from: string, to: string, amountIn: bigint): Leg | null {
+  const legs = pools.flatMap(({ pool, curve }): Leg[] => {
+    if (!pool.mints.includes(from) || !pool.mints.includes(to)) return [];
+    const sideIn = sideOf(pool, from);
+    if (curve.reserves[sideIn] + amountIn > MAX_U64) return [];
+    return [{ pool, curve, sideIn, amountIn, ...swapOn(curve, sideIn, amountIn) }];
+  });
+  return best(legs);
+}
+
+/** The route that pays most; a direct one on a tie. More into a pool never pays less, so each leg is chosen alone. */
+export function bestRoute(
+  pools: readonly OpenPool[],
   from: string,
   to: string,
-): PricedLeg[][] {
-  const between = (a: string, b: string): PricedLeg[] =>
-    pools.flatMap((pool) => {
-      const curve = a !== b && pool.mints.includes(a) && pool.mints.includes(b) && readCurve(pool, accounts);
-      return curve ? [{ pool, sideIn: sideOf(pool, a), curve }] : [];
-    });
-  const twoHops = HUBS.flatMap((hub) =>
-    between(from, hub).flatMap((first) => between(hub, to).map((second) => [first, second])),
-  );
-  return from === to ? [] : [...between(from, to).map((leg) => [leg]), ...twoHops];
+  amountIn: bigint,
+): Route | null {
+  const direct = bestLeg(pools, from, to, amountIn);
+  const routes: Route[] = direct ? [{ legs: [direct], amountOut: direct.amountOut }] : [];
+  for (const { mint: middle } of HUBS) {
+    if (middle === from || middle === to) continue;
+    const first = bestLeg(pools, from, middle, amountIn);
+    const second = first && bestLeg(pools, middle, to, passedOn(first.amountOut));
+    if (first && second) routes.push({ legs: [first, second], amountOut: second.amountOut });
+  }
+  return best(routes);
 }
 
-export function fillOn(legs: readonly PricedLeg[], amountIn: bigint, slippageBps: number): Fill {
-  let [amount, outAtSpot] = [amountIn, amountIn];
-  let middle: Fill['middle'] = null;
-  const back: PricedLeg[] = [];
-  for (const leg of legs) {
-    if (back.length > 0) {
-      const spent = minimumOut(amount, Math.min(slippageBps, FIRST_HOP_TOLERANCE_BPS));
-      middle = { amount: spent, leftover: amount - spent };
-      // What stays with the user is no part of the price impact.
-      outAtSpot -= middle.leftover;
-      amount = spent;
-    }
-    const { amountOut, after } = swapOn(leg.curve, leg.sideIn, amount);
-    back.unshift({ pool: leg.pool, sideIn: otherSide(leg.sideIn), curve: after });
-    [amount, outAtSpot] = [amountOut, outAtSpotOn(leg.curve, leg.sideIn, outAtSpot)];
-  }
-  return { legs, amountOut: amount, outAtSpot, middle, back };
+export function outAtSpot({ legs: [first, second] }: Route): bigint {
+  const firstOut = outAtSpotOn(first.curve, first.sideIn, first.amountIn);
+  return second ? outAtSpotOn(second.curve, second.sideIn, passedOn(firstOut)) : firstOut;
+}
+
+/** The pools as the route's swaps leave them. */
+export function poolsAfter(pools: readonly OpenPool[], route: Route): OpenPool[] {
+  return pools.map(({ pool, curve }) => ({
+    pool,
+    curve: route.legs.find((leg) => leg.pool === pool)?.after ?? curve,
+  }));
 }

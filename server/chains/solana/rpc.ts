@@ -1,85 +1,83 @@
-import { http } from 'viem';
-
-import { TOKEN_ACCOUNT_BYTES } from '@core/venues/solana-costs';
-
-import type { Account, Accounts } from './accounts';
-
-const TIMEOUT_MS = 8_000;
-const CALLS_A_BATCH = 50;
-const ACCOUNTS_A_CALL = 100;
-/** In micro-lamports a compute unit, so that a bidding war elsewhere cannot make a swap dear. */
-const MAX_UNIT_PRICE = 200_000;
-const UNIT_PRICE_PERCENTILE = 0.75;
-
-/** Calls made in the same tick travel as one JSON-RPC batch. */
-export type Rpc = <Result>(method: string, ...params: unknown[]) => Promise<Result>;
-
-export interface InContext<Value> {
-  readonly context: { readonly slot: number };
-  readonly value: Value;
+/** Some JSON-RPC calls and how to read their results. Queries asked together share one round trip. */
+export interface Query<Result> {
+  readonly calls: readonly (readonly [method: string, ...params: unknown[]])[];
+  read(results: readonly unknown[]): Result;
 }
 
-export interface WireAccount {
-  readonly owner: string;
-  readonly lamports: number;
-  readonly executable: boolean;
-  readonly data: readonly [string, 'base64'];
+type Results<Queries> = {
+  -readonly [Index in keyof Queries]: Queries[Index] extends Query<infer Result> ? Result : never;
+};
+
+export interface Rpc {
+  ask<const Queries extends readonly Query<unknown>[]>(...queries: Queries): Promise<Results<Queries>>;
 }
 
-export const CONFIRMED = { commitment: 'confirmed' } as const;
-export const FINALIZED = { commitment: 'finalized' } as const;
-
-export function connectRpc(url: string): Rpc {
-  const { request } = http(url, { batch: { batchSize: CALLS_A_BATCH }, retryCount: 0, timeout: TIMEOUT_MS })(
-    {},
-  );
-  return (method, ...params) => request({ method, params }) as never;
+interface Reply {
+  readonly id: number;
+  readonly result?: unknown;
+  readonly error?: { readonly code: number; readonly message: string };
 }
 
-export function toAccount({ owner, lamports, executable, data }: WireAccount): Account {
-  return { program: owner, lamports: BigInt(lamports), executable, data: Buffer.from(data[0], 'base64') };
+/** Nothing is retried here: a quote fails at once, and the jobs that matter come round again. */
+const TIMEOUT_MS = 5_000;
+const MAX_CALLS_PER_BATCH = 50;
+
+export function call<Result>(method: string, ...params: unknown[]): Query<Result> {
+  return { calls: [[method, ...params]], read: ([result]) => result as Result };
 }
 
-export async function readAccounts(
-  rpc: Rpc,
-  addresses: readonly string[],
-  commitment: object = CONFIRMED,
-): Promise<Accounts> {
-  const unique = [...new Set(addresses)];
-  const accounts = new Map<string, Account>();
-  for (let start = 0; start < unique.length; start += ACCOUNTS_A_CALL) {
-    const chunk = unique.slice(start, start + ACCOUNTS_A_CALL);
-    const { value } = await rpc<InContext<(WireAccount | null)[]>>('getMultipleAccounts', chunk, {
-      encoding: 'base64',
-      ...commitment,
-    });
-    chunk.forEach((address, index) => value[index] && accounts.set(address, toAccount(value[index])));
-  }
-  return accounts;
+export function mapped<From, To>(query: Query<From>, change: (result: From) => To): Query<To> {
+  return { calls: query.calls, read: (results) => change(query.read(results)) };
 }
 
-/** What the network charges now, in lamports unless named. */
-export interface Tariff {
-  /** Micro-lamports a compute unit. */
-  readonly unitPrice: bigint;
-  /** The least that a wallet may hold, unless it holds nothing. */
-  readonly floor: bigint;
-  rentFor(bytes: number): bigint;
-}
-
-/** Rent grows in a straight line with size, so two answers give all the others. */
-export async function readTariff(rpc: Rpc): Promise<Tariff> {
-  const [floor, holding, recent] = await Promise.all([
-    rpc<number>('getMinimumBalanceForRentExemption', 0),
-    rpc<number>('getMinimumBalanceForRentExemption', TOKEN_ACCOUNT_BYTES),
-    rpc<{ prioritizationFee: number }[]>('getRecentPrioritizationFees'),
-  ]);
-  const prices = recent.map(({ prioritizationFee }) => prioritizationFee).sort((a, b) => a - b);
-  const going = prices[Math.floor((prices.length - 1) * UNIT_PRICE_PERCENTILE)] ?? 0;
+export function all<Result>(queries: readonly Query<Result>[]): Query<Result[]> {
   return {
-    unitPrice: BigInt(Math.min(going, MAX_UNIT_PRICE)),
-    floor: BigInt(floor),
-    rentFor: (bytes) =>
-      BigInt(floor) + (BigInt(holding - floor) * BigInt(bytes)) / BigInt(TOKEN_ACCOUNT_BYTES),
+    calls: queries.flatMap((query) => query.calls),
+    read(results) {
+      let next = 0;
+      return queries.map((query) => query.read(results.slice(next, (next += query.calls.length))));
+    },
+  };
+}
+
+export function chunks<Item>(items: readonly Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}
+
+/** Its errors never hold the URL, which often carries an API key. */
+export function createRpc(url: string): Rpc {
+  async function send(calls: Query<unknown>['calls']): Promise<unknown[]> {
+    const requests = calls.map(([method, ...params], id) => ({ jsonrpc: '2.0', id, method, params }));
+    const response = await fetch(url, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify(requests.length === 1 ? requests[0] : requests),
+      signal: AbortSignal.timeout(TIMEOUT_MS),
+    }).catch((error: Error) => {
+      throw new Error(
+        `The Solana node ${error.name === 'TimeoutError' ? 'did not answer in time' : 'could not be reached'}.`,
+      );
+    });
+    const body = await response.text();
+    if (!response.ok) throw new Error(`The Solana node answered with HTTP ${response.status}.`);
+
+    const replies = [JSON.parse(body) as Reply | Reply[]].flat();
+    return requests.map(({ id, method }) => {
+      // A refusal of the whole batch comes as one error with no id.
+      const reply = replies.find((each) => each.id === id) ?? replies.find((each) => each.error);
+      if (reply?.error) throw new Error(`The Solana node refused ${method}: ${reply.error.message}`);
+      if (reply?.result === undefined) throw new Error(`The Solana node did not answer ${method}.`);
+      return reply.result;
+    });
+  }
+
+  return {
+    async ask(...queries) {
+      const batch = all(queries);
+      const results = await Promise.all(chunks(batch.calls, MAX_CALLS_PER_BATCH).map(send));
+      return batch.read(results.flat()) as Results<typeof queries>;
+    },
   };
 }

@@ -1,7 +1,5 @@
-import { randomBytes } from 'node:crypto';
-
 import { ed25519 } from '@noble/curves/ed25519.js';
-import { base58 } from '@scure/base';
+import { base58, base64 } from '@scure/base';
 import {
   getBase64EncodedWireTransaction,
   getSignatureFromTransaction,
@@ -10,71 +8,47 @@ import {
   type Transaction,
 } from '@solana/kit';
 
-import type { Intent } from '@core/checks/intent';
+import type { Submission, Unsigned } from '../chain';
+import { ChainRefusal } from '../refusal';
+import type { Adapter, BuiltContext, SubmissionContext } from './adapter';
+import { call } from './rpc';
 
-import type { Opaque, Submission, Unsigned } from '../chain';
-import { instructionsFor, payerOf, type Plan } from './plan';
-import { mintOut } from './routes';
-import { CONFIRMED, type InContext, type Rpc } from './rpc';
-import { unsignedTransaction, type Keypair } from './signing';
-
-/** A blockhash lasts about 32 s, and the bytes must still land after they are signed. */
-const FRESH_FOR_MS = 12_000;
-
-/** What is stored of a submission, as JSON. */
-export interface Stored {
-  readonly wire: string;
-  readonly owner: string;
-  readonly lastValidBlockHeight: number;
-  /** The token accounts that it may pay rent for. */
-  readonly openings: readonly string[];
-  readonly middleMint: string | null;
-  readonly recipient: string | null;
+function onlyTransaction(texts: readonly string[]): Transaction {
+  const [text] = texts;
+  if (text === undefined || texts.length > 1) throw new Error('A Solana trade is exactly one transaction.');
+  return getTransactionDecoder().decode(base64.decode(text));
 }
 
-export const newSeed = (): string => randomBytes(6).toString('base64url');
-const decode = (wire = ''): Transaction => getTransactionDecoder().decode(Buffer.from(wire, 'base64'));
-
-export async function build(rpc: Rpc, intent: Intent, stored: Opaque): Promise<Unsigned> {
-  const plan = stored as unknown as Plan;
-  const { value } = await rpc<InContext<{ blockhash: string; lastValidBlockHeight: number }>>(
-    'getLatestBlockhash',
-    CONFIRMED,
-  );
-  // Two equal trades under one blockhash would be one transaction, so each asks for a different number of units.
-  const units = plan.units - (randomBytes(2).readUInt16LE() % 10_000);
-  const transaction = unsignedTransaction(
-    payerOf(intent),
-    value.blockhash,
-    instructionsFor(intent, { ...plan, units }, newSeed()),
-  );
-  const context = {
-    owner: intent.owner,
-    lastValidBlockHeight: value.lastValidBlockHeight,
-    openings: plan.openings.map(({ address }) => address),
-    middleMint: plan.legs[0] && plan.legs.length === 2 ? mintOut(plan.legs[0]) : null,
-    recipient: plan.recipient,
-  } satisfies Omit<Stored, 'wire'>;
-  return { transactions: [getBase64EncodedWireTransaction(transaction)], freshForMs: FRESH_FOR_MS, context };
-}
-
-/** Only the signature is taken from the provider's answer, so the sponsor signs nothing but the bytes built here. */
-export function assemble(sponsor: Keypair | null, unsigned: Unsigned, signed: readonly string[]): Submission {
-  const { owner } = unsigned.context as unknown as Stored;
-  const { messageBytes, signatures } = decode(unsigned.transactions[0]);
-  const signature = decode(signed[0]).signatures[owner as Address];
-  if (!signature || !ed25519.verify(signature, Uint8Array.from(messageBytes), base58.decode(owner))) {
-    throw new Error("The provider's answer is not this transaction with the owner's signature.");
+/** Only the owner's signature is taken from `signed`, so the sponsor signs nothing but bytes that we built. */
+export function assemble({ sponsor }: Adapter, unsigned: Unsigned, signed: readonly string[]): Submission {
+  const built = unsigned.context as BuiltContext;
+  const owner = built.owner as Address;
+  const { messageBytes, signatures: slots } = onlyTransaction(unsigned.transactions);
+  const signature = onlyTransaction(signed).signatures[owner];
+  if (
+    !signature ||
+    !ed25519.verify(signature, Uint8Array.from(messageBytes), base58.decode(owner), { zip215: false })
+  ) {
+    throw new Error("The wallet's signature is not for the transaction that was built.");
   }
-  const approved: Transaction = { messageBytes, signatures: { ...signatures, [owner]: signature } };
-  const complete = sponsor && sponsor.address in signatures ? sponsor.sign(approved) : approved;
-  return {
-    hash: getSignatureFromTransaction(complete),
-    context: { ...unsigned.context, wire: getBase64EncodedWireTransaction(complete) },
-  };
+
+  let transaction: Transaction = { messageBytes, signatures: { ...slots, [owner]: signature } };
+  const [payer] = Object.keys(slots);
+  if (payer !== owner) {
+    if (!sponsor || sponsor.address !== payer) {
+      throw new ChainRefusal(
+        'sponsor_unavailable',
+        'The gas sponsor has changed since this quote. Get a new one.',
+      );
+    }
+    transaction = sponsor.sign(transaction);
+  }
+  const context: SubmissionContext = { ...built, wire: getBase64EncodedWireTransaction(transaction) };
+  return { hash: getSignatureFromTransaction(transaction), context };
 }
 
-/** Without preflight, so that a failure is the chain's own and has a receipt. */
-export async function broadcast(rpc: Rpc, submission: Submission): Promise<void> {
-  await rpc('sendTransaction', submission.context.wire, { encoding: 'base64', skipPreflight: true });
+/** With no preflight, the chain alone decides a trade's fate, and a repeat is accepted and ignored. */
+export async function broadcast({ rpc }: Adapter, submission: Submission): Promise<void> {
+  const { wire } = submission.context as SubmissionContext;
+  await rpc.ask(call('sendTransaction', wire, { encoding: 'base64', skipPreflight: true }));
 }
