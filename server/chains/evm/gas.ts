@@ -3,7 +3,7 @@ import { getAddress, parseAbi, serializeTransaction, toHex, type Address, type H
 import { DATA_FEE_ORACLES } from '@core/venues/evm';
 
 import type { Pricing, Submission } from '../chain';
-import { nodeRefusal, read, readOne, type EvmNode } from './node';
+import { read, readOne, type EvmNode } from './node';
 import { recordOf } from './submission';
 
 const ORACLE_ABI = parseAbi(['function getL1Fee(bytes) view returns (uint256)']);
@@ -51,15 +51,19 @@ export function readNonce({ client }: EvmNode, owner: string): Promise<number> {
   return client.getTransactionCount({ address: getAddress(owner) });
 }
 
-/** The fees outbid any earlier submission that may still wait at this nonce. Nodes want 10% more; this is 12.5%. */
+/** Nodes want 10% more to replace a transaction; this is 12.5%. */
+export function outbid(fee: bigint): bigint {
+  return fee + fee / 8n + 1n;
+}
+
+/** The fees outbid any earlier submission that may still wait at this nonce. */
 export async function readStanding(
   node: EvmNode,
   owner: string,
   earlier: readonly Submission[],
 ): Promise<Standing> {
   const [going, nonce] = await Promise.all([readFees(node), readNonce(node, owner)]);
-  const above = (fee: bigint, rival: bigint): bigint =>
-    fee > rival + rival / 8n ? fee : rival + rival / 8n + 1n;
+  const above = (fee: bigint, rival: bigint): bigint => (fee > outbid(rival) ? fee : outbid(rival));
   const fees = earlier
     .map((submission) => recordOf(submission).main)
     .filter((rival) => rival.nonce >= nonce)
@@ -80,7 +84,7 @@ export interface Simulated {
   readonly data: Hex;
 }
 
-/** Runs calls one after another on the latest state. Null when the node does not offer `eth_simulateV1`. */
+/** Runs calls one after another on the latest state. Null when the node will not. */
 export async function simulate(
   { client }: EvmNode,
   calls: readonly (Call & { from: Address })[],
@@ -101,8 +105,8 @@ export async function simulate(
       data: call.returnData,
     });
     return result?.calls.map(toSimulated) ?? null;
-  } catch (error) {
-    nodeRefusal(error);
+  } catch {
+    // Nodes turn the method down in many ways, some with no JSON-RPC error at all.
     return null;
   }
 }

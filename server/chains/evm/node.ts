@@ -1,9 +1,9 @@
 import {
   BaseError,
   createPublicClient,
+  custom,
   decodeFunctionResult,
   encodeFunctionData,
-  http,
   multicall3Abi,
   RpcRequestError,
   type Abi,
@@ -18,8 +18,8 @@ import {
 import type { EvmNetwork } from '@core/networks';
 import { EVM_VENUES, MULTICALL3, type EvmNetworkId, type EvmVenue } from '@core/venues/evm';
 
-const TIMEOUT_MS = 8_000;
-const CALLS_A_BATCH = 50;
+import { createRpc } from './rpc';
+
 const READS_A_MULTICALL = 400;
 /** JSON-RPC codes for a node that is overloaded or broken, which say nothing about the request. */
 const NODE_TROUBLE = [-32005, -32603, 429];
@@ -34,7 +34,7 @@ export interface EvmNode {
 
 export function connectNode(network: EvmNetwork, rpcUrl: string): EvmNode {
   const id = network.id as EvmNetworkId;
-  const transport = http(rpcUrl, { batch: { batchSize: CALLS_A_BATCH }, retryCount: 0, timeout: TIMEOUT_MS });
+  const transport = custom({ request: createRpc(network.name, rpcUrl) }, { retryCount: 0 });
   return {
     id,
     network,

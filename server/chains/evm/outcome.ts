@@ -6,6 +6,7 @@ import {
   isAddressEqual,
   parseAbi,
   parseEventLogs,
+  type Address,
   type Hex,
   type RpcTransactionReceipt,
 } from 'viem';
@@ -15,7 +16,7 @@ import { NATIVE } from '@core/token-id';
 
 import type { Costs, Outcome, Submission } from '../chain';
 import { settledBlock, type EvmNode } from './node';
-import { recordOf, type Sent, type SubmissionRecord } from './submission';
+import { recordOf, senderOf, type Sent, type SubmissionRecord } from './submission';
 
 const WRAPPED_ABI = parseAbi(['event Withdrawal(address indexed from, uint256 amount)']);
 const BLOCKS_A_LOOK = 200;
@@ -69,11 +70,15 @@ export function createOutcomeReader(
         : { state: 'reverted', ...costs, ending: await whyReverted(node, intent, record, receipt) };
     }
 
-    const nonce = await client.getTransactionCount({
-      address: getAddress(intent.owner),
-      blockNumber: settled.number,
-    });
-    const isReplaced = nonce > main.nonce;
+    const isUsed = async ({ nonce }: Sent, address: Address): Promise<boolean> =>
+      (await client.getTransactionCount({ address, blockNumber: settled.number })) > nonce;
+    const { advance } = record;
+    // The owner's transactions are sent only once the advance has landed, so they end with it.
+    const uses = await Promise.all([
+      isUsed(main, getAddress(intent.owner)),
+      advance && !landed.has(advance) && isUsed(advance, await senderOf(advance)),
+    ]);
+    const isReplaced = uses.includes(true);
     if (!isReplaced && (deadline === null || settled.timestamp <= deadline)) return { state: 'unseen' };
     if (isShallow || !(await areAbsent(missing, record.fromBlock, settled.number)))
       return { state: 'confirming' };

@@ -38,7 +38,10 @@ export function convertAtSpot(leg: Leg, sqrtPrice: bigint, amountIn: bigint): bi
   return isZeroForOne(leg) ? (amountIn * price) / (Q96 * Q96) : (amountIn * Q96 * Q96) / price;
 }
 
-/** Finds each pair's pools across the fee tiers. Empty ones are left out, since quoting them burns gas. */
+/**
+ * Finds each pair's pools across the fee tiers. Quoting one with no liquidity at its present price burns gas,
+ * so those count only where a pair has no other.
+ */
 export function createPoolFinder(node: EvmNode): PoolFinder {
   const known = new LRUCache<string, { pool: Address; fee: number }[]>({
     max: MAX_CACHED_PAIRS,
@@ -66,6 +69,9 @@ export function createPoolFinder(node: EvmNode): PoolFinder {
 
     const found = new Map(unknown.map((pair) => [keyOf(pair), new Map<Address, number>()]));
     pools.forEach(({ pair, pool, fee }, index) => liquidity[index] && found.get(keyOf(pair))?.set(pool, fee));
+    const active = new Set([...found].flatMap(([key, listed]) => (listed.size > 0 ? [key] : [])));
+    for (const { pair, pool, fee } of pools)
+      if (!active.has(keyOf(pair))) found.get(keyOf(pair))?.set(pool, fee);
     return pairs.map((pair, index) => {
       const listed =
         cached[index] ?? [...(found.get(keyOf(pair)) ?? [])].map(([pool, fee]) => ({ pool, fee }));

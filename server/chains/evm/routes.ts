@@ -2,7 +2,7 @@ import { parseAbi, type Address, type Hex } from 'viem';
 
 import { encodePath } from '@core/venues/evm-calls';
 
-import { read, type EvmNode, type Read } from './node';
+import { nodeRefusal, read, readAll, readOne, type EvmNode, type Read } from './node';
 import { convertAtSpot, type Leg, type Pair, type PoolFinder } from './pools';
 
 const QUOTER_ABI = parseAbi([
@@ -51,16 +51,37 @@ export async function findRoutes(
   return [...direct.map((leg): Route => [leg]), ...twoHops];
 }
 
-/** Decodes to null when a pool would fill only in part, since the fee would still be taken whole. */
-export function fillOf(node: EvmNode, route: Route, amountIn: bigint): Read<Fill | null> {
+/** Gives no output when a pool would fill only in part, since the fee would still be taken whole. */
+export function fillOf(node: EvmNode, route: Route, amountIn: bigint): Read<Fill> {
   const quote = read(node.venue.quoter, QUOTER_ABI, 'quoteExactInput', [pathOf(route), amountIn]);
   return {
     ...quote,
     decode(data) {
       const [amountOut, pricesAfter, , gas] = quote.decode(data);
-      return pricesAfter.some((price) => PRICE_LIMITS.includes(price)) ? null : { amountOut, gas };
+      return { amountOut: pricesAfter.some((price) => PRICE_LIMITS.includes(price)) ? 0n : amountOut, gas };
     },
   };
+}
+
+/**
+ * Reads quotes, and other figures with them, in one call. A nearly empty pool can burn all the gas that
+ * a node allows that call, failing it or the quotes that follow, so those are then asked for one by one.
+ */
+export async function readFills(
+  node: EvmNode,
+  quotes: readonly Read<Fill>[],
+  others: readonly Read<bigint>[],
+): Promise<{ fills: (Fill | null)[]; figures: (bigint | null)[] }> {
+  const nullIfRefused = (error: unknown): null => {
+    nodeRefusal(error);
+    return null;
+  };
+  const answers = await readAll<bigint | Fill>(node, [...others, ...quotes]).catch(nullIfRefused);
+  const figures = (answers?.slice(0, others.length) ?? (await readAll(node, others))) as (bigint | null)[];
+  const fills = quotes.map((_, index) => (answers?.[others.length + index] ?? null) as Fill | null);
+  if (answers && fills.filter((fill) => !fill).length <= 1) return { fills, figures };
+  const again = quotes.map((quote, index) => fills[index] ?? readOne(node, quote).catch(nullIfRefused));
+  return { fills: await Promise.all(again), figures };
 }
 
 /** The output at the pools' present prices, after their fees. */

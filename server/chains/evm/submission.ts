@@ -1,4 +1,11 @@
-import { keccak256, parseTransaction, type Hex } from 'viem';
+import {
+  keccak256,
+  parseTransaction,
+  recoverTransactionAddress,
+  type Address,
+  type Hex,
+  type TransactionSerialized,
+} from 'viem';
 
 import type { Submission } from '../chain';
 
@@ -52,6 +59,10 @@ export function parseSent(raw: Hex): Sent {
     maxFee: maxFeePerGas,
     tip: maxPriorityFeePerGas,
   };
+}
+
+export function senderOf({ raw }: Sent): Promise<Address> {
+  return recoverTransactionAddress({ serializedTransaction: raw as TransactionSerialized });
 }
 
 export function recordOf(submission: Submission): SubmissionRecord {

@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+
 import {
   getAddress,
   keccak256,
@@ -16,7 +18,7 @@ import { poolToken } from '@core/venues/evm-calls';
 
 import type { Opaque, Submission, Unsigned } from '../chain';
 import { ChainRefusal } from '../refusal';
-import { PLAIN_TRANSFER_GAS, readNonce } from './gas';
+import { outbid, PLAIN_TRANSFER_GAS, readNonce } from './gas';
 import { nodeRefusal, readOne, settledBlock, type EvmNode } from './node';
 import { parseSent, recordOf, type Sent, type Stored } from './submission';
 import { allowanceOf, swapCalls, type SwapPlan } from './swap-quote';
@@ -24,6 +26,8 @@ import { transferCalls } from './withdrawal-quote';
 
 /** Refusals that mean the bytes, or others at their nonce, are already with the node. */
 const NOTHING_TO_DO = /already (known|imported)|known transaction|nonce too low|underpriced/i;
+
+const GAS_VARIATION = 5_000;
 
 interface Built extends Pick<Stored, 'fromBlock' | 'deadline'> {
   readonly owner: string;
@@ -57,7 +61,7 @@ export async function build(node: EvmNode, intent: Intent, stored: Opaque): Prom
       ...fees,
       chainId: node.network.chainId,
       nonce: nonce + index,
-      gas: BigInt(limits[index] ?? 0),
+      gas: varied(BigInt(limits[index] ?? 0)),
     }),
   );
   const context = {
@@ -67,6 +71,14 @@ export async function build(node: EvmNode, intent: Intent, stored: Opaque): Prom
     deadline: intent.kind === 'swap' ? String(deadline) : null,
   } satisfies Built;
   return { transactions, freshForMs: null, context };
+}
+
+/**
+ * A lagging node can offer a used nonce. Two like transfers would then have one hash, and the first's
+ * receipt would pass for the second's, so each gives up a random sliver of its gas margin.
+ */
+function varied(gasLimit: bigint): bigint {
+  return gasLimit === PLAIN_TRANSFER_GAS ? gasLimit : gasLimit - BigInt(randomInt(GAS_VARIATION));
 }
 
 export async function assemble(
@@ -121,9 +133,12 @@ async function signAdvance(
     client.getTransactionCount({ address: sponsor.address }),
     client.getBalance({ address: sponsor.address }),
   ]);
+  // This wallet's earlier advance gives way to one that outbids it, or a retry would queue behind it.
+  const givesWay = (other: Sent): boolean =>
+    other.to === owner.toLowerCase() && like.maxFee >= outbid(other.maxFee) && like.tip >= outbid(other.tip);
   const waiting = unsettled
     .flatMap((other) => recordOf(other).advance ?? [])
-    .filter(({ nonce }) => nonce >= next);
+    .filter((other) => other.nonce >= next && !givesWay(other));
   const promised = waiting.reduce((sum, other) => sum + other.value + PLAIN_TRANSFER_GAS * other.maxFee, 0n);
   if (balance < promised + value + PLAIN_TRANSFER_GAS * like.maxFee) throw unavailable;
 
@@ -140,7 +155,9 @@ export async function broadcast({ client }: EvmNode, submission: Submission): Pr
       if (!NOTHING_TO_DO.test(nodeRefusal(error))) throw error;
     });
   }
-  const { advance, own } = recordOf(submission);
+  const { advance, own, deadline } = recordOf(submission);
+  // Past its deadline a swap could only revert, at the owner's cost.
+  if (deadline !== null && Date.now() > deadline * 1000n) return;
   if (advance) {
     await send(advance);
     if (!(await client.request({ method: 'eth_getTransactionReceipt', params: [advance.hash] }))) return;

@@ -11,7 +11,7 @@ import { costOf, readDataFee, readStanding, simulate, type Call, type GasPlan } 
 import { balanceOf } from './market';
 import { decodeOrNull, read, readAll, type EvmNode, type Read } from './node';
 import { spotOf, type PoolFinder } from './pools';
-import { fillOf, findRoutes, outAtSpot, pathOf, reversed, type Fill, type Route } from './routes';
+import { fillOf, findRoutes, outAtSpot, pathOf, readFills, reversed, type Fill, type Route } from './routes';
 
 /** For nodes that cannot simulate: an approval, and what the router adds to the quoter's figure. */
 const USUAL_GAS = { approval: 48_000n, router: 75_000n } as const;
@@ -73,20 +73,15 @@ export async function quoteSwap(
     balanceOf(owner, NATIVE),
     allowanceOf(node, owner, ends[0]),
   ];
-  const [standing, answers] = await Promise.all([
+  const quotes = routes.map((route) => fillOf(node, route, swapped));
+  const [standing, { fills, figures }] = await Promise.all([
     readStanding(node, owner, request.abandoned),
-    readAll<bigint | Fill | null>(node, [
-      ...wallet,
-      ...pools.map(spotOf),
-      ...routes.map((route) => fillOf(node, route, swapped)),
-    ]),
+    readFills(node, quotes, [...wallet, ...pools.map(spotOf)]),
   ]);
-  const [held, native, allowance, ...spots] = answers.slice(0, wallet.length + pools.length) as (
-    bigint | null
-  )[];
+  const [held, native, allowance, ...spots] = figures;
   if (held == null || native == null || allowance == null) throw new Error('The wallet could not be read.');
   const sqrtPrices = new Map(pools.map((pool, index) => [pool, spots[index] ?? null]));
-  const best = bestOf(routes, answers.slice(wallet.length + pools.length) as (Fill | null)[]);
+  const best = bestOf(routes, fills);
   if (!best) {
     // Under two base units at the present price, the pool's rounding leaves nothing.
     throw routes.length > 0 && routes.every((each) => outAtSpot(each, sqrtPrices, swapped) < 2n)
@@ -110,7 +105,7 @@ export async function quoteSwap(
     repayment: sponsor ? { sponsor, amount: allowance > amountIn ? allowance : 1n } : null,
   };
   const calls = swapCalls(node, intent, pathOf(route), allowance, FAR_DEADLINE);
-  const sale = request.withSellBack ? fillOf(node, reversed(route), splitFee(fill.amountOut).swapped) : null;
+  const sale = request.withSellBack ? saleOf(node, request, route, fill.amountOut) : null;
   const missing = from.contractAddress === NATIVE ? 0n : allowanceFor(intent) - held;
   const [measured, dataFee] = await Promise.all([
     measure(node, { owner: getAddress(owner), route, calls, missing, sale }),
@@ -120,7 +115,7 @@ export async function quoteSwap(
     call.to === node.venue.router ? fill.gas + USUAL_GAS.router : USUAL_GAS.approval,
   );
   const { gasPlan, outlay, ...cost } = costOf(standing, measured?.gasUsed ?? usual, dataFee);
-  const sellBack = measured || !sale ? measured?.sellBack : (await readAll(node, [sale]))[0];
+  const sellBack = measured || !sale ? measured?.sellBack : (await readAll(node, [sale.quote]))[0];
 
   return {
     ...cost,
@@ -130,7 +125,7 @@ export async function quoteSwap(
     expectedOut: fill.amountOut,
     outAtSpot: outAtSpot(route, sqrtPrices, swapped),
     route: hopsOf(node, request, route),
-    sellBack: sellBack?.amountOut ?? null,
+    sellBack: sellBack?.amountOut || null,
     leftover: null,
   };
 }
@@ -145,12 +140,29 @@ function bestOf(
   return filled.sort((a, b) => Number(b.fill.amountOut - a.fill.amountOut))[0];
 }
 
+interface Sale {
+  readonly quote: Read<Fill>;
+  readonly calls: readonly Call[];
+}
+
+/** The quoter stops short of paying the pool, so a transfer to the pool shows whether the token lets it be sold. */
+function saleOf(node: EvmNode, { to }: SwapRequest, route: Route, bought: bigint): Sale {
+  const back = reversed(route);
+  const { swapped } = splitFee(bought);
+  const quote = fillOf(node, back, swapped);
+  const payment = { to: back[0].tokenIn, data: tokenCall('transfer', back[0].pool, swapped) };
+  return {
+    quote,
+    calls: [{ to: quote.target, data: quote.callData }, ...(to.contractAddress === NATIVE ? [] : [payment])],
+  };
+}
+
 interface Trial {
   readonly owner: Address;
   readonly route: Route;
   readonly calls: readonly Call[];
   readonly missing: bigint;
-  readonly sale: Read<Fill | null> | null;
+  readonly sale: Sale | null;
 }
 
 /** Simulates the swap, then the sale on the pools as the swap leaves them. The first pool lends what the wallet lacks. */
@@ -161,18 +173,16 @@ async function measure(
   const { owner, calls, missing, sale } = trial;
   const [{ pool, tokenIn }] = trial.route;
   const loan = missing > 0n ? [{ from: pool, to: tokenIn, data: tokenCall('transfer', owner, missing) }] : [];
-  const after = sale ? [{ from: owner, to: sale.target, data: sale.callData }] : [];
   const results = await simulate(node, [
     ...loan,
-    ...calls.map((call) => ({ ...call, from: owner })),
-    ...after,
+    ...[...calls, ...(sale?.calls ?? [])].map((call) => ({ ...call, from: owner })),
   ]);
   const own = results?.slice(loan.length, loan.length + calls.length);
   if (!own?.every(({ ok }) => ok)) return null;
-  const sold = sale && results?.at(-1);
+  const selling = results?.slice(loan.length + calls.length) ?? [];
   return {
     gasUsed: own.map(({ gasUsed }) => gasUsed),
-    sellBack: sold?.ok ? decodeOrNull(sale ?? undefined, sold.data) : null,
+    sellBack: selling[0] && selling.every(({ ok }) => ok) ? decodeOrNull(sale?.quote, selling[0].data) : null,
   };
 }
 
