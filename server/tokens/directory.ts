@@ -101,10 +101,12 @@ function listNetwork(networkId: NetworkId, all: readonly ListedToken[]): ListedT
   return [...new Map([...essentials, ...listed].map((token) => [token.id, token])).values()];
 }
 
-/** Each network's first token, then each one's second, so that no network fills the first page. */
+/** The networks take turns, so that none fills the first page. The native tokens go before USDC. */
 function interleave(lists: readonly (readonly ListedToken[])[]): ListedToken[] {
   return lists
-    .flatMap((list) => list.map((token, rank) => ({ token, rank })))
+    .flatMap((list) =>
+      list.map((token, rank) => ({ token, rank: token.contractAddress === NATIVE ? -1 : rank })),
+    )
     .sort((a, b) => a.rank - b.rank)
     .map(({ token }) => token);
 }
