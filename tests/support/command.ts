@@ -18,10 +18,10 @@ export function runProgram(program: string, args: string[], env: Record<string, 
   process.once('exit', orphaned).setMaxListeners(0);
   /** Its exit code, or the signal that ended it, once everything that shares its output has ended too. */
   const exited = new Promise<number | string>((resolve) => {
-    child.once('close', (code, signal) => (process.off('exit', orphaned), resolve(code ?? signal)));
+    child.once('close', (code, signal) => (process.off('exit', orphaned), resolve(code ?? String(signal))));
   });
   return {
-    pid: child.pid,
+    pid: Number(child.pid),
     exited,
     /** Standard output and standard error so far. */
     output: () => output,
@@ -46,6 +46,6 @@ export function runCommand(args: string[], env?: Record<string, string | undefin
 /** The real `sandbox` command, on free ports and with still prices unless `env` says otherwise. */
 export async function startSandbox(dataDir: string, env: Record<string, string> = {}) {
   const command = runCommand(['sandbox'], { PORT: '0', DATA_DIR: dataDir, SANDBOX_MARKET: 'off', ...env });
-  const [, url] = await command.printed(/^Ready: (\S+)$/m);
+  const [, url = ''] = await command.printed(/^Ready: (\S+)$/m);
   return { ...command, url };
 }

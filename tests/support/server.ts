@@ -1,9 +1,11 @@
+import assert from 'node:assert';
 import { randomBytes } from 'node:crypto';
 import { createServer as createNetServer } from 'node:net';
 
 import { getAddress } from 'viem';
 import { base58 } from '@scure/base';
 
+import { CHAIN_FAMILIES } from '@core/networks';
 import type { Config } from '@server/config';
 import { createServer, type ServerOverrides } from '@server/create-server';
 import { sessions, users, wallets } from '@server/db/schema/accounts';
@@ -71,13 +73,17 @@ export async function startTestServer({ config, ...overrides }: TestServerOption
         ...fields,
       })
       .returning();
+    assert(user);
     const userId = user.id;
     const expiresAt = new Date(createdAt.getTime() + YEAR_MS);
     const [session] = await ctx.db
       .insert(sessions)
       .values({ userId, tokenHash: hashSessionToken(token), createdAt, expiresAt })
       .returning();
-    for (const [chainFamily, address] of Object.entries(addresses)) {
+    assert(session);
+    for (const chainFamily of CHAIN_FAMILIES) {
+      const address = addresses[chainFamily];
+      if (address === undefined) continue;
       await ctx.db.insert(wallets).values({ userId, chainFamily, address, providerWalletId: address });
     }
     const connect = () => connectSocket(url, token);
