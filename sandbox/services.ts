@@ -91,7 +91,6 @@ export function startServices({
       SMTP_URL: mailbox.smtpUrl,
       MAIL_FROM: 'Crypto Social Trading sandbox <sandbox@example.com>',
       PROVIDER_URL: provider.url,
-      PROVIDER_PUBLIC_URL: provider.pageOrigin,
       PROVIDER_CREDENTIAL: serverCredential,
       STAFF_EMAILS: SANDBOX_STAFF,
       BLOCKED_COUNTRIES: 'CU,IR,KP,SY',

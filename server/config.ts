@@ -38,8 +38,7 @@ export interface Config {
   /** Both with `USD_DECIMALS`. */
   readonly sponsor: { readonly userCapUsd: bigint; readonly dailyBudgetUsd: bigint };
   readonly mail: { readonly smtpUrl: string; readonly from: string };
-  /** The server calls `url`; users' browsers open `publicUrl`. */
-  readonly provider: { readonly url: string; readonly publicUrl: string; readonly credential: string };
+  readonly provider: { readonly url: string; readonly credential: string };
   /** In lower case. */
   readonly staffEmails: readonly string[];
   /** ISO 3166 codes, in upper case. */

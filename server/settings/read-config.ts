@@ -42,15 +42,6 @@ function readNetwork(settings: Settings, id: NetworkId): NetworkConfig {
   };
 }
 
-function readProvider({ required, optional }: Settings): Config['provider'] {
-  const url = required('PROVIDER_URL', value.httpUrl);
-  return {
-    url,
-    publicUrl: optional('PROVIDER_PUBLIC_URL', value.httpUrl) ?? url,
-    credential: required('PROVIDER_CREDENTIAL', value.secret),
-  };
-}
-
 function readAndroid({ required, optional }: Settings): Config['android'] {
   const packageName = optional('ANDROID_PACKAGE', value.androidPackage);
   if (packageName === null) return null;
@@ -74,7 +65,10 @@ export function readConfig(env: Environment, database?: DatabaseConfig): Config 
         smtpUrl: required('SMTP_URL', value.urlOf('smtps', 'smtp')),
         from: required('MAIL_FROM', value.sender),
       },
-      provider: readProvider(settings),
+      provider: {
+        url: required('PROVIDER_URL', value.httpUrl),
+        credential: required('PROVIDER_CREDENTIAL', value.secret),
+      },
       staffEmails: required('STAFF_EMAILS', value.listOf(value.email)),
       blockedCountries: required('BLOCKED_COUNTRIES', value.listOf(value.country)),
       networks: {

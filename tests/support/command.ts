@@ -6,10 +6,9 @@ export const CLI = `${ROOT}dist/cli.mjs`;
 
 /** Runs a program with these settings alone. `npm run build` must have made the command's bundle. */
 export function runProgram(program: string, args: string[], env: Record<string, string | undefined> = {}) {
-  const { PATH, HOME } = process.env;
   const child = spawn(program, args, {
     cwd: ROOT,
-    env: { PATH, HOME, ...env },
+    env: { PATH: process.env.PATH, HOME: process.env.HOME, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   let output = '';
@@ -29,7 +28,9 @@ export function runProgram(program: string, args: string[], env: Record<string, 
       new Promise<RegExpMatchArray>((resolve, reject) => {
         function look() {
           const match = output.match(pattern);
-          if (match) (child.stdout.off('data', look), resolve(match));
+          if (!match) return;
+          child.stdout.off('data', look);
+          resolve(match);
         }
         child.stdout.on('data', look);
         look();

@@ -32,7 +32,7 @@ export function testConfig(absent: string): Config {
     networks: Object.fromEntries(networks),
     sponsor: { userCapUsd: dollars(25n), dailyBudgetUsd: dollars(1000n) },
     mail: { smtpUrl: `smtp://${absent}`, from: 'hello@app.example' },
-    provider: { url: `http://${absent}`, publicUrl: 'https://provider.example', credential: 'test' },
+    provider: { url: `http://${absent}`, credential: 'test' },
     staffEmails: [STAFF_EMAIL],
     blockedCountries: ['CU', 'IR', 'KP', 'SY'],
     catalogueFile: null,
