@@ -6,7 +6,7 @@ export { Input } from './controls/Input';
 export { Switch, TickBox } from './controls/toggles';
 export { Touch, TouchRow } from './controls/Touch';
 export { Notice } from './feedback/Notice';
-export { copyText, shareText } from './feedback/share';
+export { copyText, pasteText, shareText } from './feedback/share';
 export { LoadingRows, Skeleton, Spinner } from './feedback/Skeleton';
 export { Boundary, Empty, LoadFailure } from './feedback/states';
 export { toast, ToastLayer } from './feedback/toast';

@@ -1,4 +1,4 @@
-import { setStringAsync } from 'expo-clipboard';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 
 import { toast } from './toast';
@@ -18,4 +18,11 @@ export async function shareText(text: string, copiedNotice: string): Promise<voi
     const wasDismissed = error instanceof Error && error.name === 'AbortError';
     if (!wasDismissed && (await copyText(text))) toast.success(copiedNotice);
   }
+}
+
+/** Hands over what is on the clipboard, or says why there is nothing to paste. */
+export async function pasteText(onText: (text: string) => void): Promise<void> {
+  const text = await getStringAsync().catch(() => '');
+  if (text) onText(text);
+  else toast.info('The clipboard is empty, or the app may not read it.');
 }

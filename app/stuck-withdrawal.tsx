@@ -1,0 +1,1 @@
+export { StuckWithdrawalScreen as default } from '@/features/withdraw/screens/StuckWithdrawalScreen';
