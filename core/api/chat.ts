@@ -18,6 +18,8 @@ export const messageSchema = z.object({
   /** Empty when the message is hidden or is only a token card. */
   text: z.string(),
   tokenId: z.string().nullable(),
+  /** The `@handle`s in the text that link to a profile for this viewer. */
+  mentions: z.array(z.object({ handle: z.string(), userId: z.uuid() })),
   hidden: z.boolean(),
   createdAt: timeSchema,
 });

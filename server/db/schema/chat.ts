@@ -4,6 +4,7 @@ import {
   boolean,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -13,13 +14,18 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import type { ChannelRole, MessageKind } from '../../../core/api/chat';
+import type { Mention } from '../../../core/post-rules';
 import { INSTANT } from '../columns';
 import { users } from './accounts';
+
+/** The order of arrival, which lists sort and page by. */
+const position = () => bigint({ mode: 'number' }).generatedAlwaysAsIdentity();
 
 export const channels = pgTable(
   'channels',
   {
     id: uuid().primaryKey().defaultRandom(),
+    position: position().unique(),
     ownerId: uuid()
       .notNull()
       .references(() => users.id),
@@ -30,7 +36,7 @@ export const channels = pgTable(
     retryKey: text(),
     createdAt: timestamp(INSTANT).notNull(),
   },
-  (table) => [unique().on(table.ownerId, table.retryKey), index().on(table.createdAt, table.id)],
+  (table) => [unique().on(table.ownerId, table.retryKey)],
 );
 
 export const channelMembers = pgTable(
@@ -43,11 +49,12 @@ export const channelMembers = pgTable(
       .notNull()
       .references(() => users.id),
     role: text().$type<ChannelRole>().notNull(),
+    position: position(),
     joinedAt: timestamp(INSTANT).notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.channelId, table.userId] }),
-    index().on(table.userId, table.joinedAt, table.channelId),
+    index().on(table.userId, table.position),
   ],
 );
 
@@ -84,7 +91,7 @@ export const messages = pgTable(
   'messages',
   {
     id: uuid().primaryKey().defaultRandom(),
-    position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity().unique(),
+    position: position().unique(),
     kind: text().$type<MessageKind>().notNull(),
     channelId: uuid().references(() => channels.id, { onDelete: 'cascade' }),
     conversationId: uuid().references(() => conversations.id, { onDelete: 'cascade' }),
@@ -92,9 +99,11 @@ export const messages = pgTable(
       .notNull()
       .references(() => users.id),
     clientId: uuid().notNull(),
-    /** Erased, with the token, when the message is hidden. */
+    /** Erased, with the token and the mentions, when the message is hidden. */
     text: text().notNull(),
     tokenId: text(),
+    /** Resolved when sent, so that a link cannot pass to whoever takes the handle next. */
+    mentions: jsonb().$type<Mention[]>().notNull().default([]),
     hidden: boolean().notNull().default(false),
     createdAt: timestamp(INSTANT).notNull(),
   },
