@@ -9,7 +9,7 @@ export type MessageKind = z.infer<typeof messageKindSchema>;
 export const messageSchema = z.object({
   id: z.uuid(),
   /** Rises with every message stored, so it orders a thread even when times are equal. */
-  position: z.number().int(),
+  seq: z.number().int(),
   kind: messageKindSchema,
   channelId: z.uuid().nullable(),
   conversationId: z.uuid().nullable(),

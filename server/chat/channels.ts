@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, lt, sql } from 'drizzle-orm';
 
 import type { Channel, ChannelsQuery, NewChannel } from '@core/api/chat';
 import type { Paged } from '@core/api/common';
@@ -9,7 +9,9 @@ import type { Database } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { channelMembers, channels } from '../db/schema/chat';
 import { ApiError } from '../platform/api-error';
+import { requireText } from '../platform/require-text';
 import { personColumns, toPerson, visibleTo } from '../visibility';
+import { seqBefore, toSeqPage } from '../visibility/paging';
 import { holdAccounts } from './hold-accounts';
 import { MAX_CHANNEL_MEMBERS, MAX_CHANNELS_JOINED, MAX_CHANNELS_OWNED } from './limits';
 
@@ -23,7 +25,7 @@ function selectChannels(db: Database, viewerId: string) {
       channel: channels,
       owner: personColumns,
       role: channelMembers.role,
-      joinedPosition: channelMembers.position,
+      joinedSeq: channelMembers.seq,
     })
     .from(channels)
     .innerJoin(users, and(eq(users.id, channels.ownerId), visibleTo(viewerId)))
@@ -64,13 +66,13 @@ export async function listChannels(
   { scope, cursor, limit }: ChannelsQuery,
 ): Promise<Paged<Channel>> {
   const joined = scope === 'joined';
-  const position = joined ? channelMembers.position : channels.position;
+  const seq = joined ? channelMembers.seq : channels.seq;
   const records = await selectChannels(db, viewerId)
-    .where(and(joined ? eq(channelMembers.userId, viewerId) : isNull(channelMembers.role), before(position, cursor)))
-    .orderBy(desc(position))
+    .where(and(joined ? eq(channelMembers.userId, viewerId) : isNull(channelMembers.role), lt(seq, seqBefore(cursor))))
+    .orderBy(desc(seq))
     .limit(limit + 1);
-  const page = toPage(records, limit, (record) => record.joinedPosition ?? record.channel.position);
-  return { ...page, items: page.items.map(toChannel) };
+  const ordered = records.map((record) => ({ ...record, seq: record.joinedSeq ?? record.channel.seq }));
+  return toSeqPage(ordered, limit, toChannel);
 }
 
 export async function createChannel(

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gt, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, lt, sql } from 'drizzle-orm';
 
 import type { Conversation, Unread } from '@core/api/chat';
 import type { Paged } from '@core/api/common';
@@ -9,6 +9,7 @@ import { users } from '../db/schema/accounts';
 import { conversationMembers, conversations, messages } from '../db/schema/chat';
 import { ApiError } from '../platform/api-error';
 import { personColumns, requireVisiblePerson, toPerson, visibleTo } from '../visibility';
+import { seqBefore, toSeqPage, type PageRequest } from '../visibility/paging';
 import { holdAccounts } from './hold-accounts';
 import { messageNotAvailable, readMessagesAt } from './history';
 
@@ -21,23 +22,23 @@ const withVisiblePeer = (viewerId: string) =>
 
 function selectSides(db: Database, viewerId: string) {
   return db
-    .select({ side: conversationMembers, peer: personColumns })
+    .select({ side: conversationMembers, seq: conversationMembers.lastSeq, peer: personColumns })
     .from(conversationMembers)
     .innerJoin(users, withVisiblePeer(viewerId));
 }
 type Side = Awaited<ReturnType<typeof selectSides>>[number];
 
 async function toConversations(db: Database, viewerId: string, sides: Side[]): Promise<Conversation[]> {
-  const latest = await readMessagesAt(db, viewerId, sides.map(({ side }) => side.lastPosition));
+  const latest = await readMessagesAt(db, viewerId, sides.map(({ side }) => side.lastSeq));
   return sides.map(({ side, peer }) => {
-    const lastMessage = latest.find((message) => message.position === side.lastPosition) ?? null;
+    const lastMessage = latest.find((message) => message.seq === side.lastSeq) ?? null;
     return {
       id: side.conversationId,
       memberIds: [side.userId, side.peerId].sort(),
       peer: toPerson(peer),
       lastMessage,
       lastMessageAt: lastMessage?.createdAt ?? null,
-      unread: side.lastPosition > side.readPosition,
+      unread: side.lastSeq > side.readSeq,
     };
   });
 }
@@ -60,12 +61,12 @@ export async function readConversation(db: Database, viewerId: string, conversat
 }
 
 /** Latest message first. One with no message yet is left out, so opening a conversation tells nobody. */
-export async function listConversations(db: Database, viewerId: string, { cursor, limit }: PageQuery): Promise<Paged<Conversation>> {
+export async function listConversations(db: Database, viewerId: string, { cursor, limit }: PageRequest): Promise<Paged<Conversation>> {
   const sides = await selectSides(db, viewerId)
-    .where(and(gt(conversationMembers.lastPosition, 0), before(conversationMembers.lastPosition, cursor)))
-    .orderBy(desc(conversationMembers.lastPosition))
+    .where(and(gt(conversationMembers.lastSeq, 0), lt(conversationMembers.lastSeq, seqBefore(cursor))))
+    .orderBy(desc(conversationMembers.lastSeq))
     .limit(limit + 1);
-  const page = toPage(sides, limit, ({ side }) => side.lastPosition);
+  const page = toSeqPage(sides, limit, (side) => side);
   return { ...page, items: await toConversations(db, viewerId, page.items) };
 }
 
@@ -74,7 +75,7 @@ export async function countUnread(db: Database, viewerId: string): Promise<Unrea
     .select({ count: count() })
     .from(conversationMembers)
     .innerJoin(users, withVisiblePeer(viewerId))
-    .where(gt(conversationMembers.lastPosition, conversationMembers.readPosition));
+    .where(gt(conversationMembers.lastSeq, conversationMembers.readSeq));
   return unread ?? { count: 0 };
 }
 
@@ -105,31 +106,31 @@ export async function openConversation(ctx: ServerContext, userId: string, peerI
 export async function markRead(ctx: ServerContext, userId: string, conversationId: string, messageId: string): Promise<void> {
   await requireSide(ctx.db, userId, conversationId);
   const [message] = await ctx.db
-    .select({ position: messages.position })
+    .select({ seq: messages.seq })
     .from(messages)
     .where(and(eq(messages.id, messageId), eq(messages.conversationId, conversationId)));
   if (!message) throw messageNotAvailable();
   await ctx.db
     .update(conversationMembers)
-    .set({ readPosition: sql`greatest(${conversationMembers.readPosition}, ${message.position})` })
+    .set({ readSeq: sql`greatest(${conversationMembers.readSeq}, ${message.seq})` })
     .where(sideOf(conversationId, userId));
   await ctx.events.send([userId], { type: 'conversation.read', conversationId });
 }
 
-/** Makes senders take turns, so that positions commit in order and a read mark can never skip one. */
+/** Makes senders take turns, so that messages commit in order and a read mark can never skip one. */
 export async function takeTurn(tx: Database, senderId: string, conversationId: string): Promise<void> {
   await tx.select().from(conversations).where(eq(conversations.id, conversationId)).for('no key update');
   await requireSide(tx, senderId, conversationId);
 }
 
 /** Moves a conversation to the top of both lists, unread for the side that did not send. */
-export async function noteNewMessage(tx: Database, conversationId: string, senderId: string, position: number): Promise<void> {
-  const { userId, readPosition } = conversationMembers;
+export async function noteNewMessage(tx: Database, conversationId: string, senderId: string, seq: number): Promise<void> {
+  const { userId, readSeq } = conversationMembers;
   await tx
     .update(conversationMembers)
     .set({
-      lastPosition: position,
-      readPosition: sql`case when ${userId} = ${senderId} then ${position} else ${readPosition} end`,
+      lastSeq: seq,
+      readSeq: sql`case when ${userId} = ${senderId} then ${seq} else ${readSeq} end`,
     })
     .where(eq(conversationMembers.conversationId, conversationId));
 }

@@ -13,7 +13,7 @@ export async function prepareThreadNotices(ctx: ServerContext, tx: Database, use
   const peers = await tx
     .select({ id: conversationMembers.conversationId, peerId: conversationMembers.peerId })
     .from(conversationMembers)
-    .where(and(eq(conversationMembers.userId, userId), ne(conversationMembers.lastPosition, 0), noBlockBetween(userId, conversationMembers.peerId)));
+    .where(and(eq(conversationMembers.userId, userId), ne(conversationMembers.lastSeq, 0), noBlockBetween(userId, conversationMembers.peerId)));
   const owned = tx.select({ id: channels.id }).from(channels).where(eq(channels.ownerId, userId));
   const writtenIn = tx
     .selectDistinct({ id: messages.channelId })

@@ -14,7 +14,7 @@ export type Announcement = () => Promise<void>;
 export async function hideMessage(ctx: ServerContext, tx: Database, messageId: string): Promise<Announcement> {
   const [message] = await tx
     .update(messages)
-    .set({ hidden: true, text: '', tokenId: null, mentions: [] })
+    .set({ hidden: true, text: '', tokenId: null, mentionedIds: null })
     .where(and(eq(messages.id, messageId), eq(messages.hidden, false)))
     .returning();
   return async () => {

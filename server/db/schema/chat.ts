@@ -4,7 +4,6 @@ import {
   boolean,
   index,
   integer,
-  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -14,18 +13,17 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import type { ChannelRole, MessageKind } from '../../../core/api/chat';
-import type { Mention } from '../../../core/post-rules';
 import { INSTANT } from '../columns';
 import { users } from './accounts';
 
 /** The order of arrival, which lists sort and page by. */
-const position = () => bigint({ mode: 'number' }).generatedAlwaysAsIdentity();
+const arrival = () => bigint({ mode: 'number' }).generatedAlwaysAsIdentity();
 
 export const channels = pgTable(
   'channels',
   {
     id: uuid().primaryKey().defaultRandom(),
-    position: position().unique(),
+    seq: arrival().unique(),
     ownerId: uuid()
       .notNull()
       .references(() => users.id),
@@ -49,12 +47,12 @@ export const channelMembers = pgTable(
       .notNull()
       .references(() => users.id),
     role: text().$type<ChannelRole>().notNull(),
-    position: position(),
+    seq: arrival(),
     joinedAt: timestamp(INSTANT).notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.channelId, table.userId] }),
-    index().on(table.userId, table.position),
+    index().on(table.userId, table.seq),
   ],
 );
 
@@ -76,14 +74,14 @@ export const conversationMembers = pgTable(
     peerId: uuid()
       .notNull()
       .references(() => users.id),
-    /** The newest message's position. Zero while there is none. */
-    lastPosition: bigint({ mode: 'number' }).notNull().default(0),
-    readPosition: bigint({ mode: 'number' }).notNull().default(0),
+    /** The newest message's seq. Zero while there is none. */
+    lastSeq: bigint({ mode: 'number' }).notNull().default(0),
+    readSeq: bigint({ mode: 'number' }).notNull().default(0),
   },
   (table) => [
     primaryKey({ columns: [table.conversationId, table.userId] }),
     unique().on(table.userId, table.peerId),
-    index().on(table.userId, table.lastPosition),
+    index().on(table.userId, table.lastSeq),
   ],
 );
 
@@ -91,7 +89,7 @@ export const messages = pgTable(
   'messages',
   {
     id: uuid().primaryKey().defaultRandom(),
-    position: position().unique(),
+    seq: arrival().unique(),
     kind: text().$type<MessageKind>().notNull(),
     channelId: uuid().references(() => channels.id, { onDelete: 'cascade' }),
     conversationId: uuid().references(() => conversations.id, { onDelete: 'cascade' }),
@@ -103,17 +101,17 @@ export const messages = pgTable(
     text: text().notNull(),
     tokenId: text(),
     /** Resolved when sent, so that a link cannot pass to whoever takes the handle next. */
-    mentions: jsonb().$type<Mention[]>().notNull().default([]),
+    mentionedIds: uuid().array(),
     hidden: boolean().notNull().default(false),
     createdAt: timestamp(INSTANT).notNull(),
   },
   (table) => [
     unique().on(table.senderId, table.clientId),
     index()
-      .on(table.channelId, table.kind, table.position)
+      .on(table.channelId, table.kind, table.seq)
       .where(sql`${table.channelId} is not null`),
     index()
-      .on(table.conversationId, table.position)
+      .on(table.conversationId, table.seq)
       .where(sql`${table.conversationId} is not null`),
   ],
 );

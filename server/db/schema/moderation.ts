@@ -1,4 +1,4 @@
-import { index, integer, jsonb, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, jsonb, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 import type { Report, ReportReason, ReportTargetType } from '../../../core/api/reports';
 import { INSTANT } from '../columns';
@@ -52,7 +52,7 @@ export type StaffAction = 'dismiss' | 'hide' | 'suspend' | 'reinstate';
 export const staffActions = pgTable(
   'staff_actions',
   {
-    id: integer().primaryKey().generatedAlwaysAsIdentity(),
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
     reportId: uuid()
       .notNull()
       .references(() => reports.id),
