@@ -1,7 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 
 import type { Message, NewMessage } from '@core/api/chat';
-import { cleanText, TEXT_LIMITS } from '@core/text';
+import { messageLimit } from '@core/message-rules';
+import { cleanText } from '@core/text';
 
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
@@ -53,7 +54,7 @@ async function deliver(ctx: ServerContext, message: Message): Promise<void> {
 /** Resolves once the message is stored. A repeat of a `clientId` stores and delivers nothing more. */
 export async function sendMessage(ctx: ServerContext, sender: UserRow, input: NewMessage): Promise<Message> {
   const tokenId = input.tokenId ? ctx.tokens.require(input.tokenId, 'tokenId').id : null;
-  const text = requireText('text', cleanText(input.text), { ...TEXT_LIMITS.message, ...(tokenId && { min: 0 }) });
+  const text = requireText('text', cleanText(input.text), messageLimit(tokenId));
   const mentions = await findMentioned(ctx.db, sender.id, text);
   const draft: Draft = {
     kind: input.kind,

@@ -1,0 +1,2 @@
+export { useChatSync } from './hooks/chat-sync';
+export { useOpenConversation, useUnreadCount } from './hooks/conversations';
