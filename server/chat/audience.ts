@@ -24,7 +24,9 @@ export async function findAudience(
         .from(channelMembers)
         .innerJoin(channels, eq(channels.id, channelMembers.channelId))
         .innerJoin(users, eq(users.id, channelMembers.userId))
-        .where(and(eq(channelMembers.channelId, channelId), noBlockBetween(channels.ownerId, users.id), mayRead))
+        .where(
+          and(eq(channelMembers.channelId, channelId), noBlockBetween(channels.ownerId, users.id), mayRead),
+        )
     : await db
         .select({ userIds })
         .from(conversationMembers)

@@ -29,13 +29,25 @@ function selectChannels(db: Database, viewerId: string) {
     })
     .from(channels)
     .innerJoin(users, and(eq(users.id, channels.ownerId), visibleTo(viewerId)))
-    .leftJoin(channelMembers, and(eq(channelMembers.channelId, channels.id), eq(channelMembers.userId, viewerId)));
+    .leftJoin(
+      channelMembers,
+      and(eq(channelMembers.channelId, channels.id), eq(channelMembers.userId, viewerId)),
+    );
 }
 type ChannelRecord = Awaited<ReturnType<typeof selectChannels>>[number];
 
 function toChannel({ channel, owner, role }: ChannelRecord): Channel {
   const { id, ownerId, name, description, memberCount, createdAt } = channel;
-  return { id, ownerId, owner: toPerson(owner), name, description, memberCount, role, createdAt: createdAt.toISOString() };
+  return {
+    id,
+    ownerId,
+    owner: toPerson(owner),
+    name,
+    description,
+    memberCount,
+    role,
+    createdAt: createdAt.toISOString(),
+  };
 }
 
 /** With `hold`, the channel cannot close until the transaction ends. */
@@ -56,7 +68,8 @@ export function requireMember(channel: Channel): void {
 }
 
 export function requireOwner(channel: Channel, action: string): void {
-  if (channel.role !== 'owner') throw new ApiError(403, 'not_the_owner', `Only the channel's owner can ${action}.`);
+  if (channel.role !== 'owner')
+    throw new ApiError(403, 'not_the_owner', `Only the channel's owner can ${action}.`);
 }
 
 /** Newest first: the latest joined, or the latest created that the viewer has not joined. */
@@ -68,7 +81,12 @@ export async function listChannels(
   const joined = scope === 'joined';
   const seq = joined ? channelMembers.seq : channels.seq;
   const records = await selectChannels(db, viewerId)
-    .where(and(joined ? eq(channelMembers.userId, viewerId) : isNull(channelMembers.role), lt(seq, seqBefore(cursor))))
+    .where(
+      and(
+        joined ? eq(channelMembers.userId, viewerId) : isNull(channelMembers.role),
+        lt(seq, seqBefore(cursor)),
+      ),
+    )
     .orderBy(desc(seq))
     .limit(limit + 1);
   const ordered = records.map((record) => ({ ...record, seq: record.joinedSeq ?? record.channel.seq }));
@@ -79,15 +97,19 @@ export async function createChannel(
   ctx: ServerContext,
   ownerId: string,
   input: NewChannel,
-  retryKey: string | undefined,
+  retryKey: string | null,
 ): Promise<Channel> {
   const name = requireText('name', cleanName(input.name), TEXT_LIMITS.channelName);
-  const description = requireText('description', cleanText(input.description), TEXT_LIMITS.channelDescription);
+  const description = requireText(
+    'description',
+    cleanText(input.description),
+    TEXT_LIMITS.channelDescription,
+  );
   return ctx.db.transaction(async (tx) => {
     await holdAccounts(tx, ownerId);
     const [created] = await tx
       .insert(channels)
-      .values({ ownerId, name, description, retryKey: retryKey ?? null, createdAt: ctx.now() })
+      .values({ ownerId, name, description, retryKey, createdAt: ctx.now() })
       .onConflictDoNothing()
       .returning();
     const owned = await tx.select().from(channels).where(eq(channels.ownerId, ownerId));
@@ -115,7 +137,11 @@ export function joinChannel(ctx: ServerContext, userId: string, channelId: strin
       .returning();
     if (added.length === 0) return { ...channel, role: channel.role ?? 'member' };
     if ((await tx.$count(channelMembers, eq(channelMembers.userId, userId))) > MAX_CHANNELS_JOINED) {
-      throw new ApiError(409, 'too_many_channels', `You can be in at most ${MAX_CHANNELS_JOINED} channels. Leave one first.`);
+      throw new ApiError(
+        409,
+        'too_many_channels',
+        `You can be in at most ${MAX_CHANNELS_JOINED} channels. Leave one first.`,
+      );
     }
     const memberCount = await countMembers(tx, channelId, 1);
     if (memberCount > MAX_CHANNEL_MEMBERS) throw new ApiError(409, 'channel_full', 'This channel is full.');
@@ -127,7 +153,8 @@ export function joinChannel(ctx: ServerContext, userId: string, channelId: strin
 export async function leaveChannel(ctx: ServerContext, userId: string, channelId: string): Promise<void> {
   await ctx.db.transaction(async (tx) => {
     const [left] = await tx.delete(channelMembers).where(membership(channelId, userId)).returning();
-    if (left?.role === 'owner') throw new ApiError(409, 'owner_cannot_leave', 'An owner cannot leave their own channel.');
+    if (left?.role === 'owner')
+      throw new ApiError(409, 'owner_cannot_leave', 'An owner cannot leave their own channel.');
     if (left) await countMembers(tx, channelId, -1);
   });
   await ctx.events.send([userId], { type: 'channel.changed', channelId });

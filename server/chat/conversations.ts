@@ -18,7 +18,11 @@ const sideOf = (conversationId: string, userId: string) =>
 
 /** Joins `users` as the peer. A conversation exists for a member only while they may see the other. */
 const withVisiblePeer = (viewerId: string) =>
-  and(eq(conversationMembers.userId, viewerId), eq(users.id, conversationMembers.peerId), visibleTo(viewerId));
+  and(
+    eq(conversationMembers.userId, viewerId),
+    eq(users.id, conversationMembers.peerId),
+    visibleTo(viewerId),
+  );
 
 function selectSides(db: Database, viewerId: string) {
   return db
@@ -29,7 +33,11 @@ function selectSides(db: Database, viewerId: string) {
 type Side = Awaited<ReturnType<typeof selectSides>>[number];
 
 async function toConversations(db: Database, viewerId: string, sides: Side[]): Promise<Conversation[]> {
-  const latest = await readMessagesAt(db, viewerId, sides.map(({ side }) => side.lastSeq));
+  const latest = await readMessagesAt(
+    db,
+    viewerId,
+    sides.map(({ side }) => side.lastSeq),
+  );
   return sides.map(({ side, peer }) => {
     const lastMessage = latest.find((message) => message.seq === side.lastSeq) ?? null;
     return {
@@ -49,19 +57,31 @@ function conversationNotAvailable(): ApiError {
 
 /** The viewer's side of a conversation. Refuses a stranger, and both sides of a block. */
 export async function requireSide(db: Database, viewerId: string, conversationId: string): Promise<Side> {
-  const [side] = await selectSides(db, viewerId).where(eq(conversationMembers.conversationId, conversationId));
+  const [side] = await selectSides(db, viewerId).where(
+    eq(conversationMembers.conversationId, conversationId),
+  );
   if (!side) throw conversationNotAvailable();
   return side;
 }
 
-export async function readConversation(db: Database, viewerId: string, conversationId: string): Promise<Conversation> {
-  const [conversation] = await toConversations(db, viewerId, [await requireSide(db, viewerId, conversationId)]);
+export async function readConversation(
+  db: Database,
+  viewerId: string,
+  conversationId: string,
+): Promise<Conversation> {
+  const [conversation] = await toConversations(db, viewerId, [
+    await requireSide(db, viewerId, conversationId),
+  ]);
   if (!conversation) throw conversationNotAvailable();
   return conversation;
 }
 
 /** Latest message first. One with no message yet is left out, so opening a conversation tells nobody. */
-export async function listConversations(db: Database, viewerId: string, { cursor, limit }: PageRequest): Promise<Paged<Conversation>> {
+export async function listConversations(
+  db: Database,
+  viewerId: string,
+  { cursor, limit }: PageRequest,
+): Promise<Paged<Conversation>> {
   const sides = await selectSides(db, viewerId)
     .where(and(gt(conversationMembers.lastSeq, 0), lt(conversationMembers.lastSeq, seqBefore(cursor))))
     .orderBy(desc(conversationMembers.lastSeq))
@@ -80,7 +100,11 @@ export async function countUnread(db: Database, viewerId: string): Promise<Unrea
 }
 
 /** Two people have one conversation, whichever of them opens it and however often. */
-export async function openConversation(ctx: ServerContext, userId: string, peerId: string): Promise<Conversation> {
+export async function openConversation(
+  ctx: ServerContext,
+  userId: string,
+  peerId: string,
+): Promise<Conversation> {
   const peer = await requireVisiblePerson(ctx.db, userId, peerId);
   if (peer.id === userId) throw new ApiError(400, 'invalid_request', 'userId: You cannot message yourself.');
   return ctx.db.transaction(async (tx) => {
@@ -103,7 +127,12 @@ export async function openConversation(ctx: ServerContext, userId: string, peerI
 }
 
 /** The mark only moves forward, so a late request from another device cannot undo it. */
-export async function markRead(ctx: ServerContext, userId: string, conversationId: string, messageId: string): Promise<void> {
+export async function markRead(
+  ctx: ServerContext,
+  userId: string,
+  conversationId: string,
+  messageId: string,
+): Promise<void> {
   await requireSide(ctx.db, userId, conversationId);
   const [message] = await ctx.db
     .select({ seq: messages.seq })
@@ -124,7 +153,12 @@ export async function takeTurn(tx: Database, senderId: string, conversationId: s
 }
 
 /** Moves a conversation to the top of both lists, unread for the side that did not send. */
-export async function noteNewMessage(tx: Database, conversationId: string, senderId: string, seq: number): Promise<void> {
+export async function noteNewMessage(
+  tx: Database,
+  conversationId: string,
+  senderId: string,
+  seq: number,
+): Promise<void> {
   const { userId, readSeq } = conversationMembers;
   await tx
     .update(conversationMembers)

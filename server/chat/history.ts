@@ -23,11 +23,29 @@ export function toMessage(row: MessageRow, sender: Person, linkable: readonly Me
   const { id, seq, kind, channelId, conversationId, senderId, text, tokenId, hidden, createdAt } = row;
   // Someone who has since changed their handle is no longer the one that the text names.
   const mentions = linkable.filter(({ handle }) => splitMentions(text).some((run) => run.handle === handle));
-  return { id, seq, kind, channelId, conversationId, senderId, sender, text, tokenId, mentions, hidden, createdAt: createdAt.toISOString() };
+  return {
+    id,
+    seq,
+    kind,
+    channelId,
+    conversationId,
+    senderId,
+    sender,
+    text,
+    tokenId,
+    mentions,
+    hidden,
+    createdAt: createdAt.toISOString(),
+  };
 }
 
 /** Newest first, from senders whom the viewer may see. The caller has checked that the thread is theirs. */
-async function readMessages(db: Database, viewerId: string, where: SQL | undefined, limit: number): Promise<Message[]> {
+async function readMessages(
+  db: Database,
+  viewerId: string,
+  where: SQL | undefined,
+  limit: number,
+): Promise<Message[]> {
   const linkable = sql<Mention[] | null>`(
     select json_agg(json_build_object('handle', ${mentioned.handle}, 'userId', ${mentioned.id}))
     from ${users} mentioned
@@ -45,12 +63,22 @@ async function readMessages(db: Database, viewerId: string, where: SQL | undefin
 
 export type Thread = { kind: 'chat' | 'update'; channelId: string } | { kind: 'dm'; conversationId: string };
 
-export async function readHistory(db: Database, viewerId: string, thread: Thread, { cursor, limit }: PageRequest): Promise<Paged<Message>> {
+export async function readHistory(
+  db: Database,
+  viewerId: string,
+  thread: Thread,
+  { cursor, limit }: PageRequest,
+): Promise<Paged<Message>> {
   const inThread =
     thread.kind === 'dm'
       ? eq(messages.conversationId, thread.conversationId)
       : and(eq(messages.channelId, thread.channelId), eq(messages.kind, thread.kind));
-  const found = await readMessages(db, viewerId, and(inThread, lt(messages.seq, seqBefore(cursor))), limit + 1);
+  const found = await readMessages(
+    db,
+    viewerId,
+    and(inThread, lt(messages.seq, seqBefore(cursor))),
+    limit + 1,
+  );
   return toSeqPage(found, limit, (message) => message);
 }
 

@@ -11,7 +11,11 @@ import { messageNotAvailable } from './history';
 export type Announcement = () => Promise<void>;
 
 /** Erases what a message said and leaves "Removed" in its place. Does nothing if it is already gone. */
-export async function hideMessage(ctx: ServerContext, tx: Database, messageId: string): Promise<Announcement> {
+export async function hideMessage(
+  ctx: ServerContext,
+  tx: Database,
+  messageId: string,
+): Promise<Announcement> {
   const [message] = await tx
     .update(messages)
     .set({ hidden: true, text: '', tokenId: null, mentionedIds: null })
@@ -19,11 +23,19 @@ export async function hideMessage(ctx: ServerContext, tx: Database, messageId: s
     .returning();
   return async () => {
     if (!message) return;
-    await ctx.events.send(await findAudience(ctx.db, message), { type: 'message.hidden', messageId: message.id });
+    await ctx.events.send(await findAudience(ctx.db, message), {
+      type: 'message.hidden',
+      messageId: message.id,
+    });
   };
 }
 
-export async function deleteAsOwner(ctx: ServerContext, userId: string, channelId: string, messageId: string): Promise<void> {
+export async function deleteAsOwner(
+  ctx: ServerContext,
+  userId: string,
+  channelId: string,
+  messageId: string,
+): Promise<void> {
   requireOwner(await requireChannel(ctx.db, userId, channelId), 'delete messages');
   const inChannel = and(eq(messages.id, messageId), eq(messages.channelId, channelId));
   if ((await ctx.db.$count(messages, inChannel)) === 0) throw messageNotAvailable();
@@ -44,7 +56,12 @@ export async function readMessageForReport(
   const inConversation = db
     .select()
     .from(conversationMembers)
-    .where(and(eq(conversationMembers.conversationId, messages.conversationId), eq(conversationMembers.userId, reporterId)));
+    .where(
+      and(
+        eq(conversationMembers.conversationId, messages.conversationId),
+        eq(conversationMembers.userId, reporterId),
+      ),
+    );
   const [found] = await db
     .select({ message: messages, channelName: channels.name })
     .from(messages)

@@ -34,7 +34,8 @@ async function findEarlierTry(tx: Database, draft: Draft): Promise<MessageRow> {
     .from(messages)
     .where(and(eq(messages.senderId, draft.senderId), eq(messages.clientId, draft.clientId)));
   if (earlier?.hidden || (earlier?.text === draft.text && earlier.tokenId === draft.tokenId)) {
-    const place = (message: Draft): string => `${message.kind}:${message.channelId ?? message.conversationId}`.toLowerCase();
+    const place = (message: Draft): string =>
+      `${message.kind}:${message.channelId ?? message.conversationId}`.toLowerCase();
     if (place(earlier) === place(draft)) return earlier;
   }
   throw new ApiError(409, 'client_id_used', 'clientId: This id belongs to a different message.');

@@ -27,7 +27,10 @@ const READERS: Record<ReportTargetType, Reader> = {
     const message = await readMessageForReport(db, reporterId, messageId);
     if (!message || message.hidden) return undefined;
     const { senderId: authorId, kind, channelName, text, tokenId, createdAt } = message;
-    const place = kind === 'dm' ? 'Direct message' : `${kind === 'update' ? 'Update' : 'Chat'} in the channel ${channelName}`;
+    const place =
+      kind === 'dm'
+        ? 'Direct message'
+        : `${kind === 'update' ? 'Update' : 'Chat'} in the channel ${channelName}`;
     return { authorId, place, text, tokenId, picture: null, writtenAt: createdAt.toISOString() };
   },
 
@@ -64,6 +67,7 @@ export async function gatherEvidence(
     throw new ApiError(404, 'target_not_available', 'This is no longer available, so it cannot be reported.');
   }
   const { authorId: accusedId, ...copy } = content;
-  if (accusedId === reporterId) throw new ApiError(400, 'own_content', 'You cannot report yourself or what you wrote.');
+  if (accusedId === reporterId)
+    throw new ApiError(400, 'own_content', 'You cannot report yourself or what you wrote.');
   return { accusedId, evidence: { ...copy, handle: author.handle, displayName: author.displayName } };
 }

@@ -1,6 +1,19 @@
-import type { Area } from '@server/area';
-import type { ServerContext } from '@server/context';
+import { newReportSchema, reportSchema } from '@core/api/reports';
 
-export function moderationArea(_ctx: ServerContext): Area {
-  return {};
+import type { Area } from '../area';
+import type { ServerContext } from '../context';
+import { route } from '../platform/route';
+import { alertOverdue, OVERDUE_CHECK_MS } from './overdue';
+import { fileReport, REPORT_RATE } from './reports';
+
+export function moderationArea(ctx: ServerContext): Area {
+  ctx.jobs.every('alert-overdue-reports', OVERDUE_CHECK_MS, () => alertOverdue(ctx));
+  return {
+    routes: [
+      route(
+        { method: 'post', path: '/reports', summary: 'Report a post, a message or an account', access: 'member', body: newReportSchema, response: reportSchema, status: 201, rate: REPORT_RATE },
+        ({ user, body }) => fileReport(ctx, user.id, body),
+      ),
+    ],
+  };
 }

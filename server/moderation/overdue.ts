@@ -24,9 +24,12 @@ export async function alertOverdue(ctx: ServerContext): Promise<void> {
   if ((await ctx.db.$count(reports, unannounced)) === 0) return;
   const subject = describeOverdue(await ctx.db.$count(reports, isOverdue(now)));
   const text = `${subject}: still open after ${REVIEW_HOURS} hours.\n\nThe queue: ${ctx.config.publicUrl}/staff\n`;
-  const sends = await Promise.allSettled(ctx.config.staffEmails.map((to) => ctx.mail.send({ to, subject, text })));
+  const sends = await Promise.allSettled(
+    ctx.config.staffEmails.map((to) => ctx.mail.send({ to, subject, text })),
+  );
   for (const send of sends) {
     if (send.status === 'rejected') ctx.log.error({ err: send.reason }, 'An overdue alert could not be sent');
   }
-  if (sends.some((send) => send.status === 'fulfilled')) await ctx.db.update(reports).set({ alertedAt: now }).where(unannounced);
+  if (sends.some((send) => send.status === 'fulfilled'))
+    await ctx.db.update(reports).set({ alertedAt: now }).where(unannounced);
 }

@@ -53,7 +53,11 @@ export async function readReportFile(db: Database, reportId: string): Promise<Re
     .innerJoin(reporters, eq(reporters.id, reports.reporterId))
     .where(eq(reports.id, reportId));
   if (!found) throw reportNotFound();
-  const actions = await db.select().from(staffActions).where(eq(staffActions.reportId, reportId)).orderBy(asc(staffActions.id));
+  const actions = await db
+    .select()
+    .from(staffActions)
+    .where(eq(staffActions.reportId, reportId))
+    .orderBy(asc(staffActions.id));
   return { ...found, actions };
 }
 

@@ -29,7 +29,9 @@ export async function fileReport(ctx: ServerContext, reporterId: string, input: 
   const open = await ctx.db
     .select()
     .from(reports)
-    .where(and(eq(reports.targetId, targetId), eq(reports.reporterId, reporterId), eq(reports.status, 'open')));
+    .where(
+      and(eq(reports.targetId, targetId), eq(reports.reporterId, reporterId), eq(reports.status, 'open')),
+    );
   const repeated = open.find((earlier) => earlier.reason === reason && earlier.note === note);
   if (repeated) return toReport(repeated);
 

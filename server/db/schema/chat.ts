@@ -50,10 +50,7 @@ export const channelMembers = pgTable(
     seq: arrival(),
     joinedAt: timestamp(INSTANT).notNull(),
   },
-  (table) => [
-    primaryKey({ columns: [table.channelId, table.userId] }),
-    index().on(table.userId, table.seq),
-  ],
+  (table) => [primaryKey({ columns: [table.channelId, table.userId] }), index().on(table.userId, table.seq)],
 );
 
 export const conversations = pgTable('conversations', {

@@ -37,7 +37,10 @@ export function useCreateChannel(): UseMutationResult<Channel, Error, NewChannel
 }
 
 export function useJoinChannel(id: string): UseMutationResult<Channel, Error, void> {
-  return useMutation({ mutationFn: () => api.put<Channel>(`/channels/${id}/membership`), onSuccess: noteChannel });
+  return useMutation({
+    mutationFn: () => api.put<Channel>(`/channels/${id}/membership`),
+    onSuccess: noteChannel,
+  });
 }
 
 export function useLeaveChannel(channel: Channel): UseMutationResult<unknown, Error, void> {

@@ -24,21 +24,31 @@ function changeHistories(queryKey: QueryKey, change: (history: History) => Histo
     const apply = (): void => {
       // Keeps the time of the last real read, so that a history that missed events is still read again.
       const { dataUpdatedAt, isInvalidated } = query.state;
-      queryClient.setQueryData<History>(query.queryKey, (history) => history && change(history), { updatedAt: isInvalidated ? 1 : dataUpdatedAt });
+      queryClient.setQueryData<History>(query.queryKey, (history) => history && change(history), {
+        updatedAt: isInvalidated ? 1 : dataUpdatedAt,
+      });
     };
     apply();
-    if (query.state.fetchStatus === 'fetching') query.promise?.then(() => setTimeout(apply), () => undefined);
+    if (query.state.fetchStatus === 'fetching')
+      query.promise?.then(
+        () => setTimeout(apply),
+        () => undefined,
+      );
   }
 }
 
 /** The sender hears of a message twice, as the acknowledgement and as the event. It is added once. */
 export function addMessage(message: Message): void {
-  changeHistories(chatKeys.messages(message.channelId ?? message.conversationId ?? '', message.kind), (history) => {
-    const [newest, ...older] = history.pages;
-    if (!newest || history.pages.some((page) => page.items.some(({ id }) => id === message.id))) return history;
-    const items = [message, ...newest.items].sort((one, other) => other.seq - one.seq);
-    return { ...history, pages: [{ ...newest, items }, ...older] };
-  });
+  changeHistories(
+    chatKeys.messages(message.channelId ?? message.conversationId ?? '', message.kind),
+    (history) => {
+      const [newest, ...older] = history.pages;
+      if (!newest || history.pages.some((page) => page.items.some(({ id }) => id === message.id)))
+        return history;
+      const items = [message, ...newest.items].sort((one, other) => other.seq - one.seq);
+      return { ...history, pages: [{ ...newest, items }, ...older] };
+    },
+  );
 }
 
 export function markRemoved(messageId: string): void {

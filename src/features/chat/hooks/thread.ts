@@ -23,7 +23,9 @@ export interface Thread {
 export function useHistory({ kind, placeId }: Thread): PagedQuery<Message> {
   return usePagedQuery({
     queryKey: chatKeys.messages(placeId, kind),
-    ...(kind === 'dm' ? { path: `/conversations/${placeId}/messages` } : { path: `/channels/${placeId}/messages`, query: { kind } }),
+    ...(kind === 'dm'
+      ? { path: `/conversations/${placeId}/messages` }
+      : { path: `/channels/${placeId}/messages`, query: { kind } }),
   });
 }
 
@@ -67,14 +69,18 @@ export function useComposition(thread: Thread): Composition {
   const { kind, placeId } = thread;
   const sending = useMutation({
     mutationFn: (sent: Draft) => {
-      const message: NewMessage = kind === 'dm' ? { kind, conversationId: placeId, ...sent } : { kind, channelId: placeId, ...sent };
+      const message: NewMessage =
+        kind === 'dm' ? { kind, conversationId: placeId, ...sent } : { kind, channelId: placeId, ...sent };
       return sendEvent<Message>('message.send', message);
     },
     onSuccess: (message, sent) => {
       addMessage(message);
       // Whatever was typed or attached while it was on its way stays.
       changeDraft(({ text, tokenId }) =>
-        draftOf(text.startsWith(sent.text) ? text.slice(sent.text.length) : text, tokenId === sent.tokenId ? null : tokenId),
+        draftOf(
+          text.startsWith(sent.text) ? text.slice(sent.text.length) : text,
+          tokenId === sent.tokenId ? null : tokenId,
+        ),
       );
     },
   });

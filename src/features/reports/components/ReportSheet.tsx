@@ -40,9 +40,20 @@ export function ReportSheet({ target, onClose }: Props): ReactNode {
   // Kept here and not in the form, so that a sheet swiped away by accident opens again as it was.
   const [kept, setKept] = useState(BLANK);
   return (
-    <Sheet open={target !== null} onClose={onClose} title={`Report this ${NOUNS[target?.type ?? 'post']}`} testID="report-sheet">
+    <Sheet
+      open={target !== null}
+      onClose={onClose}
+      title={`Report this ${NOUNS[target?.type ?? 'post']}`}
+      testID="report-sheet"
+    >
       {target && (
-        <ReportForm key={target.id} target={target} initial={kept.targetId === target.id ? kept : BLANK} onChange={setKept} onDone={onClose} />
+        <ReportForm
+          key={target.id}
+          target={target}
+          initial={kept.targetId === target.id ? kept : BLANK}
+          onChange={setKept}
+          onDone={onClose}
+        />
       )}
     </Sheet>
   );
@@ -83,10 +94,23 @@ function ReportForm({ target, initial, onChange, onDone }: FormProps): ReactNode
   return (
     <>
       <Text variant="detail" color="secondary">
-        What is wrong with it? Moderators will see a copy of this {target.type === 'user' ? 'profile' : NOUNS[target.type]}.
+        What is wrong with it? Moderators will see a copy of this{' '}
+        {target.type === 'user' ? 'profile' : NOUNS[target.type]}.
       </Text>
-      <Chips label="Reason" options={REASONS} value={reason} onChange={(chosen) => answer({ reason: chosen })} />
-      <Field label="Note (optional)" multiline testID="report-note" value={note} error={noteProblem} onChangeText={(text) => answer({ note: text })} />
+      <Chips
+        label="Reason"
+        options={REASONS}
+        value={reason}
+        onChange={(chosen) => answer({ reason: chosen })}
+      />
+      <Field
+        label="Note (optional)"
+        multiline
+        testID="report-note"
+        value={note}
+        error={noteProblem}
+        onChangeText={(text) => answer({ note: text })}
+      />
       {filing.error && <Notice tone="error" message={messageOf(filing.error)} />}
       {!isOnline && <Notice message="You are offline. Reconnect to send this report." />}
       <Button
@@ -94,7 +118,9 @@ function ReportForm({ target, initial, onChange, onDone }: FormProps): ReactNode
         testID="report-send"
         busy={filing.isPending}
         disabled={!reason || noteProblem !== null || !isOnline}
-        onPress={() => reason && filing.mutate({ targetType: target.type, targetId: target.id, reason, note })}
+        onPress={() =>
+          reason && filing.mutate({ targetType: target.type, targetId: target.id, reason, note })
+        }
       />
     </>
   );
