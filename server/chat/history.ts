@@ -4,13 +4,14 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Message } from '@core/api/chat';
 import type { Paged } from '@core/api/common';
 import type { Person } from '@core/api/user';
-import { splitMentions, type Mention } from '@core/post-rules';
+import { splitMentions } from '@core/post-rules';
 
 import type { Database } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { messages, type MessageRow } from '../db/schema/chat';
 import { ApiError } from '../platform/api-error';
 import { noBlockBetween, personColumns, toPerson, visibleTo } from '../visibility';
+import type { Mention } from '../visibility/mentions';
 import { seqBefore, toSeqPage, type PageRequest } from '../visibility/paging';
 
 const mentioned = alias(users, 'mentioned');

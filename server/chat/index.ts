@@ -15,7 +15,14 @@ export function chatArea(ctx: ServerContext): Area {
     routes: [...channelRoutes(ctx), ...conversationRoutes(ctx)],
     socketEvents: [
       socketEvent(
-        { type: 'message.send', summary: 'Send a chat message, an update or a direct message. It is acknowledged once stored', access: 'member', data: newMessageSchema, response: messageSchema, rate: SEND_RATE },
+        {
+          type: 'message.send',
+          summary: 'Send a chat message, an update or a direct message. It is acknowledged once stored',
+          access: 'member',
+          data: newMessageSchema,
+          response: messageSchema,
+          rate: SEND_RATE,
+        },
         ({ user, data }) => sendMessage(ctx, user, data),
       ),
     ],

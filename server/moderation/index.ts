@@ -11,7 +11,16 @@ export function moderationArea(ctx: ServerContext): Area {
   return {
     routes: [
       route(
-        { method: 'post', path: '/reports', summary: 'Report a post, a message or an account', access: 'member', body: newReportSchema, response: reportSchema, status: 201, rate: REPORT_RATE },
+        {
+          method: 'post',
+          path: '/reports',
+          summary: 'Report a post, a message or an account',
+          access: 'member',
+          body: newReportSchema,
+          response: reportSchema,
+          status: 201,
+          rate: REPORT_RATE,
+        },
         ({ user, body }) => fileReport(ctx, user.id, body),
       ),
     ],

@@ -1,10 +1,15 @@
 import { and, inArray, sql } from 'drizzle-orm';
 
-import { splitMentions, type Mention } from '@core/post-rules';
+import { splitMentions } from '@core/post-rules';
 
 import type { Database } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { visibleTo } from '.';
+
+export interface Mention {
+  readonly handle: string;
+  readonly userId: string;
+}
 
 /** Later handles in the same text stay plain text. */
 export const MAX_MENTIONS = 20;

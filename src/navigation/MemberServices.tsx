@@ -1,4 +1,5 @@
 import { useAccountSync } from '@/features/account';
+import { useChatSync } from '@/features/chat';
 import { useSocialSync } from '@/features/profiles';
 import { useTradeSync } from '@/features/trade-status';
 import { useWalletSync } from '@/features/wallet';
@@ -9,5 +10,6 @@ export function MemberServices(): null {
   useTradeSync();
   useWalletSync();
   useSocialSync();
+  useChatSync();
   return null;
 }

@@ -55,18 +55,21 @@ CREATE TABLE "channel_members" (
 	"channel_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"role" text NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "channel_members_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"joined_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "channel_members_channel_id_user_id_pk" PRIMARY KEY("channel_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "channels" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "channels_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"owner_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"description" text NOT NULL,
 	"member_count" integer DEFAULT 1 NOT NULL,
 	"retry_key" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "channels_seq_unique" UNIQUE("seq"),
 	CONSTRAINT "channels_ownerId_retryKey_unique" UNIQUE("owner_id","retry_key")
 );
 --> statement-breakpoint
@@ -74,8 +77,8 @@ CREATE TABLE "conversation_members" (
 	"conversation_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"peer_id" uuid NOT NULL,
-	"last_position" bigint DEFAULT 0 NOT NULL,
-	"read_position" bigint DEFAULT 0 NOT NULL,
+	"last_seq" bigint DEFAULT 0 NOT NULL,
+	"read_seq" bigint DEFAULT 0 NOT NULL,
 	CONSTRAINT "conversation_members_conversation_id_user_id_pk" PRIMARY KEY("conversation_id","user_id"),
 	CONSTRAINT "conversation_members_userId_peerId_unique" UNIQUE("user_id","peer_id")
 );
@@ -87,7 +90,7 @@ CREATE TABLE "conversations" (
 --> statement-breakpoint
 CREATE TABLE "messages" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
-	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "messages_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "messages_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"kind" text NOT NULL,
 	"channel_id" uuid,
 	"conversation_id" uuid,
@@ -95,9 +98,10 @@ CREATE TABLE "messages" (
 	"client_id" uuid NOT NULL,
 	"text" text NOT NULL,
 	"token_id" text,
+	"mentioned_ids" uuid[],
 	"hidden" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "messages_position_unique" UNIQUE("position"),
+	CONSTRAINT "messages_seq_unique" UNIQUE("seq"),
 	CONSTRAINT "messages_senderId_clientId_unique" UNIQUE("sender_id","client_id")
 );
 --> statement-breakpoint
@@ -118,7 +122,7 @@ CREATE TABLE "reports" (
 );
 --> statement-breakpoint
 CREATE TABLE "staff_actions" (
-	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "staff_actions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "staff_actions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"report_id" uuid NOT NULL,
 	"staff_email" text NOT NULL,
 	"action" text NOT NULL,
@@ -310,11 +314,10 @@ CREATE INDEX "users_handle_prefix" ON "users" USING btree ("handle" collate "C")
 CREATE INDEX "users_name_prefix" ON "users" USING btree (lower("display_name") collate "C","id");--> statement-breakpoint
 CREATE INDEX "users_unfinished" ON "users" USING btree ("created_at") WHERE "users"."birth_date" is null and "users"."email" is not null;--> statement-breakpoint
 CREATE INDEX "wallets_chain_family_active_at_index" ON "wallets" USING btree ("chain_family","active_at");--> statement-breakpoint
-CREATE INDEX "channel_members_user_id_joined_at_channel_id_index" ON "channel_members" USING btree ("user_id","joined_at","channel_id");--> statement-breakpoint
-CREATE INDEX "channels_created_at_id_index" ON "channels" USING btree ("created_at","id");--> statement-breakpoint
-CREATE INDEX "conversation_members_user_id_last_position_index" ON "conversation_members" USING btree ("user_id","last_position");--> statement-breakpoint
-CREATE INDEX "messages_channel_id_kind_position_index" ON "messages" USING btree ("channel_id","kind","position") WHERE "messages"."channel_id" is not null;--> statement-breakpoint
-CREATE INDEX "messages_conversation_id_position_index" ON "messages" USING btree ("conversation_id","position") WHERE "messages"."conversation_id" is not null;--> statement-breakpoint
+CREATE INDEX "channel_members_user_id_seq_index" ON "channel_members" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "conversation_members_user_id_last_seq_index" ON "conversation_members" USING btree ("user_id","last_seq");--> statement-breakpoint
+CREATE INDEX "messages_channel_id_kind_seq_index" ON "messages" USING btree ("channel_id","kind","seq") WHERE "messages"."channel_id" is not null;--> statement-breakpoint
+CREATE INDEX "messages_conversation_id_seq_index" ON "messages" USING btree ("conversation_id","seq") WHERE "messages"."conversation_id" is not null;--> statement-breakpoint
 CREATE INDEX "reports_status_due_at_id_index" ON "reports" USING btree ("status","due_at","id");--> statement-breakpoint
 CREATE INDEX "reports_target_id_index" ON "reports" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "staff_actions_report_id_index" ON "staff_actions" USING btree ("report_id");--> statement-breakpoint
