@@ -6,10 +6,8 @@ import { watchConnection } from './connection';
 import { useSession } from './session';
 import { openSocket } from './socket';
 
-/** Keeps the app in touch with the server: the network watch, refetching on return, and the socket. */
+/** Keeps the app in touch with the server: the network watch, and refetching on return. */
 export function useServerLink(): void {
-  const token = useSession((session) => session.token);
-
   useEffect(() => watchConnection(), []);
 
   useEffect(() => {
@@ -18,7 +16,11 @@ export function useServerLink(): void {
     );
     return () => listener.remove();
   }, []);
+}
 
+/** Opens the session's socket. Call it after the hooks that listen, since events arrive on connection. */
+export function useSocket(): void {
+  const token = useSession((session) => session.token);
   useEffect(() => {
     if (!token) return undefined;
     const socket = openSocket(token);

@@ -3,6 +3,7 @@ import { useChatSync } from '@/features/chat';
 import { useSocialSync } from '@/features/profiles';
 import { useTradeSync } from '@/features/trade-status';
 import { useWalletSync } from '@/features/wallet';
+import { useSocket } from '@/integrations/server-link';
 
 /** Keeps what a signed-in user has cached in step with the socket's events. It draws nothing. */
 export function MemberServices(): null {
@@ -11,5 +12,6 @@ export function MemberServices(): null {
   useWalletSync();
   useSocialSync();
   useChatSync();
+  useSocket();
   return null;
 }

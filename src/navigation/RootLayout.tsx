@@ -7,6 +7,7 @@ import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { KeyboardRoot, ToastLayer } from '@/components';
+import { startCrashReports } from '@/integrations/crash-reports';
 import { restoreOfflineCache } from '@/integrations/offline-cache';
 import { queryClient } from '@/integrations/query-client';
 import { useServerLink } from '@/integrations/server-link';
@@ -20,6 +21,7 @@ import { StatusStrips } from './StatusStrips';
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } };
 
 void SplashScreen.preventAutoHideAsync();
+startCrashReports();
 restoreOfflineCache();
 
 function Routes(): ReactNode {

@@ -3,6 +3,7 @@ import { Component, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { messageOf } from '@/integrations/api-failure';
+import { reportCrash } from '@/integrations/crash-reports';
 import { colors, radius, ramps, space } from '@/theme';
 
 import { Button } from '../controls/Button';
@@ -61,6 +62,10 @@ export class Boundary extends Component<{ readonly children: ReactNode }, { hasF
 
   static getDerivedStateFromError(): { hasFailed: boolean } {
     return { hasFailed: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    reportCrash(error);
   }
 
   override render(): ReactNode {
