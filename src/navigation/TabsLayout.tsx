@@ -4,14 +4,16 @@ import type { ReactNode } from 'react';
 
 import { Boundary, Button, Empty, InTabs, Page } from '@/components';
 import { useMe } from '@/features/account';
+import { useUnreadCount } from '@/features/chat';
 
 import { TabCapsule } from './TabCapsule';
 
 function Bar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const unread = useUnreadCount();
   return (
     <TabCapsule
       current={state.routes[state.index]?.name}
-      unread={{}}
+      unread={{ messages: unread }}
       onSelect={(name) => {
         const target = state.routes.find((route) => route.name === name)?.key;
         if (target) navigation.emit({ type: 'tabPress', target, canPreventDefault: true });

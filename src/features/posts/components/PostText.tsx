@@ -7,7 +7,7 @@ import { Text } from '@/components';
 import { openProfile } from '@/features/profiles';
 
 /** Only the handles that the server names are links. Nothing else in a post is, `$TICKER` included. */
-export function PostText({ post }: { readonly post: Post }): ReactNode {
+export function PostText({ post }: { readonly post: Pick<Post, 'text' | 'mentions'> }): ReactNode {
   const runs = post.mentions.length > 0 ? splitMentions(post.text) : [{ text: post.text, handle: null }];
   return (
     <Text testID="post-text" style={styles.text}>
