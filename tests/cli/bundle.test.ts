@@ -5,7 +5,8 @@ import { expect, it } from 'vitest';
 
 it("keeps Uniswap's contracts in the sandbox's file, which no other file imports at load", () => {
   const files = readdirSync('dist').filter((name) => name.endsWith('.mjs'));
-  const holding = (text: string) => files.filter((name) => readFileSync(`dist/${name}`, 'utf8').includes(text));
+  const holding = (text: string) =>
+    files.filter((name) => readFileSync(`dist/${name}`, 'utf8').includes(text));
   const [sandbox, ...others] = holding(router.bytecode);
   expect(sandbox).toMatch(/^sandbox-/);
   expect(others).toEqual([]);

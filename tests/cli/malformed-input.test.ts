@@ -19,8 +19,10 @@ const SAMPLING = { seed: Number(process.env.TEST_SEED ?? 1), numRuns: Number(pro
 const folder = temporaryFolder();
 let running, sandbox, areas, known: Known;
 
-const describeInput = (schema) => (schema ? z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' }) : { type: 'object' });
-const encode = (value) => encodeURIComponent(String(typeof value === 'object' ? JSON.stringify(value) : value).toWellFormed());
+const describeInput = (schema) =>
+  schema ? z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' }) : { type: 'object' };
+const encode = (value) =>
+  encodeURIComponent(String(typeof value === 'object' ? JSON.stringify(value) : value).toWellFormed());
 
 /** A user with one of everything, so that ids in requests can be real. */
 async function furnishedUser(email?: string) {
@@ -43,7 +45,10 @@ async function furnishedUser(email?: string) {
 }
 
 beforeAll(async () => {
-  running = await startSandbox(folder.path, { NODE_OPTIONS: '--max-old-space-size=512', SANDBOX_SAMPLES: 'off' });
+  running = await startSandbox(folder.path, {
+    NODE_OPTIONS: '--max-old-space-size=512',
+    SANDBOX_SAMPLES: 'off',
+  });
   sandbox = sandboxClient(running.url);
   const declared = await startTestServer({ config: { logLevel: 'silent' } });
   areas = declared.areas;
@@ -60,20 +65,39 @@ it('answers generated input on every route with no 5xx', async () => {
   for (const route of areas.flatMap((area) => area.routes ?? [])) {
     if ((await furnished.user.api.get('/me')).body.status !== 'active') furnished = await furnishedUser();
     known = furnished.known;
-    const user = route.access === 'staff' ? await sandbox.createUser({ email: SANDBOX_STAFF }) : furnished.user;
+    const user =
+      route.access === 'staff' ? await sandbox.createUser({ email: SANDBOX_STAFF }) : furnished.user;
     const inPath = route.path.startsWith('/tokens') ? { ...known, byField: { id: furnished.tokens } } : known;
     const requests = fc.record({
       params: valueFor(describeInput(route.params), inPath),
       query: valueFor(describeInput(route.query), known),
-      body: fc.oneof({ arbitrary: valueFor(describeInput(route.body), known), weight: 5 }, fc.constantFrom(...BROKEN_BODIES)),
+      body: fc.oneof(
+        { arbitrary: valueFor(describeInput(route.body), known), weight: 5 },
+        fc.constantFrom(...BROKEN_BODIES),
+      ),
       key: fc.constantFrom(null, null, 'same', 'é', 'k'.repeat(500)),
     });
     for (const { params, query, body, key } of fc.sample(requests, SAMPLING)) {
-      const search = Object.entries(query).flatMap(([name, value]) => (value === undefined ? [] : `${name}=${encode(value)}`));
-      const path = `${route.path.replace(/:(\w+)/g, (_, name) => encode(params[name]))}?${search.join('&')}`.slice(0, 12_000);
-      const headers = { ...(key && { 'idempotency-key': key }), ...(route.upload && { 'content-type': route.upload[0] }) };
-      const reply = await user.api.request(route.method.toUpperCase(), path, route.method === 'get' ? undefined : body, headers);
-      if (reply.status >= 500) faults.add(`${route.method} ${path.slice(0, 200)} ${JSON.stringify(body).slice(0, 200)}`);
+      const search = Object.entries(query).flatMap(([name, value]) =>
+        value === undefined ? [] : `${name}=${encode(value)}`,
+      );
+      const path =
+        `${route.path.replace(/:(\w+)/g, (_, name) => encode(params[name]))}?${search.join('&')}`.slice(
+          0,
+          12_000,
+        );
+      const headers = {
+        ...(key && { 'idempotency-key': key }),
+        ...(route.upload && { 'content-type': route.upload[0] }),
+      };
+      const reply = await user.api.request(
+        route.method.toUpperCase(),
+        path,
+        route.method === 'get' ? undefined : body,
+        headers,
+      );
+      if (reply.status >= 500)
+        faults.add(`${route.method} ${path.slice(0, 200)} ${JSON.stringify(body).slice(0, 200)}`);
       if (reply.status >= 400) expect(reply.body.error.message).toBeTruthy();
     }
   }
@@ -82,7 +106,12 @@ it('answers generated input on every route with no 5xx', async () => {
 
 it('answers generated paths and forms on every page with no 5xx', async () => {
   const pages = areas.flatMap((area) => area.pages?.routes ?? []).filter(({ method }) => method !== 'ALL');
-  pages.push(...['/sandbox/explorer/base/:hash', '/sandbox/explorer/solana/:hash', '/:any'].map((path) => ({ method: 'GET', path })));
+  pages.push(
+    ...['/sandbox/explorer/base/:hash', '/sandbox/explorer/solana/:hash', '/:any'].map((path) => ({
+      method: 'GET',
+      path,
+    })),
+  );
   const faults = [];
   for (const { method, path } of pages) {
     for (const value of fc.sample(valueFor({ type: 'string' }, known), SAMPLING)) {
@@ -101,7 +130,10 @@ it('acknowledges generated input on every socket event with no internal error', 
   const { user, known } = await furnishedUser();
   const client = await user.connect();
   for (const event of areas.flatMap((area) => area.socketEvents ?? [])) {
-    for (const data of fc.sample(valueFor(describeInput(event.data), known), { ...SAMPLING, numRuns: 4 * SAMPLING.numRuns })) {
+    for (const data of fc.sample(valueFor(describeInput(event.data), known), {
+      ...SAMPLING,
+      numRuns: 4 * SAMPLING.numRuns,
+    })) {
       expect((await client.emit(event.type, data)).error?.code, JSON.stringify(data)).not.toBe('internal');
     }
   }
@@ -119,7 +151,9 @@ it.each([
 ])('refuses a %s body of no end before reading it', async (_, headers) => {
   const upload = request(`${running.url}/api/auth/codes`, { method: 'POST', headers });
   upload.write(Buffer.alloc(200 * 1024, ' '));
-  const response: any = await new Promise((resolve, reject) => upload.on('response', resolve).on('error', reject));
+  const response: any = await new Promise((resolve, reject) =>
+    upload.on('response', resolve).on('error', reject),
+  );
   upload.destroy();
   expect(response.statusCode).toBe(413);
 });
