@@ -1,0 +1,131 @@
+import { describe, expect, it } from 'vitest';
+
+import { toDecimal, USD_DECIMALS } from '@core/money';
+import { SOLANA_PROGRAMS } from '@core/venues/solana';
+import { mintAccount } from '@sandbox/solana/genesis';
+import { SAMPLE_POOLS, sampleOf } from '@sandbox/solana/samples';
+import { createSolanaChain } from '@server/chains/solana';
+import { holdingOf } from '@server/chains/solana/holdings';
+import { AMM_V4_POOL, CPMM_POOL } from '@server/chains/solana/layouts';
+
+import { newWallet, startSolana } from './harness';
+import { startRelay } from './relay';
+
+const { local, chain, settings, token, tokens, quoteSwap } = await startSolana();
+const { ledger } = local;
+const poolOf = (symbol: string) =>
+  SAMPLE_POOLS.find((pool) => pool.tokens.some((each) => each.symbol === symbol))!.address;
+
+describe('reading tokens and pools on Solana', () => {
+  it('prices every token from its deepest pool', async () => {
+    const prices = await chain.prices(tokens);
+    for (const each of tokens) {
+      expect(
+        Number(toDecimal(prices.get(each.id)!, USD_DECIMALS)) / sampleOf(each).startingPriceUsd,
+      ).toBeCloseTo(1, 6);
+    }
+  });
+
+  it('leaves out the price and balance of a mint that does not exist', async () => {
+    const missing = [{ ...token('JUP'), id: 'missing', contractAddress: newWallet().address }];
+    expect([
+      (await chain.prices(missing)).size,
+      (await chain.balances(newWallet().address, missing)).size,
+    ]).toEqual([0, 0]);
+  });
+
+  it('quotes two hops in one request once warm', async () => {
+    const relay = await startRelay(settings.rpcUrl);
+    const relayed = createSolanaChain({ ...settings, rpcUrl: relay.url });
+    const request = { from: token('USDC'), to: token('BONK'), amountIn: 10n ** 8n, slippageBps: 100 };
+    const quote = () =>
+      relayed.quoteSwap({
+        ...request,
+        owner: newWallet().address,
+        sponsored: false,
+        withSellBack: true,
+        abandoned: [],
+      });
+    await quote();
+    relay.requests.length = 0;
+    await quote();
+    expect(relay.requests).toEqual([['getMultipleAccounts', 'getRecentPrioritizationFees']]);
+  });
+
+  it.each([
+    ['a CPMM pool with swaps stopped', 'THIN', CPMM_POOL.status, 4],
+    ['a CPMM pool that has not opened', 'THIN', CPMM_POOL.openTime + 5, 1],
+    ['a disabled AMM v4 pool', 'WIF', AMM_V4_POOL.status, 2],
+  ])('finds no route through %s', async (_, symbol, offset, value) => {
+    const address = poolOf(symbol);
+    const [original, altered] = [ledger.account(address)!, ledger.account(address)!];
+    altered.data[offset] = value;
+    ledger.write(new Map([[address, altered]]));
+    await expect(quoteSwap(newWallet().address, 'USDC', symbol, '10')).rejects.toMatchObject({
+      code: 'no_route',
+    });
+    ledger.write(new Map([[address, original]]));
+  });
+});
+
+describe('adding a Solana token', () => {
+  it('reads its decimals and pins only the pools that no rule derives', async () => {
+    const { contractAddress, pools } = token('WIF');
+    expect(await chain.inspectToken(contractAddress, pools)).toMatchObject({
+      decimals: 6,
+      pools: [poolOf('WIF')],
+    });
+    expect(await chain.inspectToken(token('BONK').contractAddress, [])).toMatchObject({
+      decimals: 5,
+      pools: [],
+    });
+    await expect(chain.inspectToken(contractAddress, [])).rejects.toMatchObject({ code: 'no_route' });
+    await expect(chain.inspectToken(contractAddress, [poolOf('BONK')])).rejects.toThrow(/pairs this token/);
+  });
+
+  it('reads the name and symbol that a Token-2022 mint carries', async () => {
+    const pump = sampleOf(token('PUMP'));
+    const texts = ['Pump', 'PUMP', ''].flatMap((text) => [
+      Buffer.of(text.length, 0, 0, 0),
+      Buffer.from(text),
+    ]);
+    ledger.write(
+      new Map([
+        [
+          pump.mint,
+          mintAccount(pump, 1n, [[19, Buffer.concat([Buffer.alloc(64), ...texts])]], ledger.rentFor),
+        ],
+      ]),
+    );
+    expect(await chain.inspectToken(pump.mint, [])).toMatchObject({ name: 'Pump', symbol: 'PUMP' });
+  });
+
+  it.each([
+    [1, 108, /transfer fee/],
+    [14, 64, /transfer hook/],
+    [12, 32, /permanent delegate/],
+  ])('refuses Token-2022 extension %i', async (type, size, message) => {
+    const asset = { mint: newWallet().address, tokenProgram: SOLANA_PROGRAMS.token2022, decimals: 6 };
+    ledger.write(
+      new Map([[asset.mint, mintAccount(asset, 1n, [[type, Buffer.alloc(size, 1)]], ledger.rentFor)]]),
+    );
+    await expect(chain.inspectToken(asset.mint, [])).rejects.toThrow(message);
+  });
+
+  it('refuses the sample stock, a wallet and a mistyped address', async () => {
+    for (const address of [token('AAPLx').contractAddress, chain.feeAddress, 'not-an-address']) {
+      await expect(chain.inspectToken(address, [])).rejects.toMatchObject({ code: 'unsupported_token' });
+    }
+  });
+});
+
+it("diagnoses a fee address's missing token account and an empty sponsor", async () => {
+  const failing = async () => (await chain.diagnose(tokens)).filter(({ ok }) => !ok);
+  expect(await failing()).toEqual([]);
+  const feeHolding = holdingOf(chain.feeAddress, sampleOf(token('JUP'))).address;
+  ledger.write(new Map([feeHolding, chain.sponsorAddress!].map((address) => [address, null])));
+  expect(await failing()).toMatchObject([
+    { check: 'Fee address token accounts', detail: expect.stringContaining('JUP') },
+    { check: 'Sponsor balance' },
+  ]);
+});
