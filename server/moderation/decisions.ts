@@ -9,6 +9,8 @@ import { reports, staffActions, type ReportRow, type StaffAction } from '../db/s
 import { ApiError } from '../platform/api-error';
 import { hidePost } from '../posts/moderation';
 
+export const STAFF_ACTIONS = ['dismiss', 'hide', 'suspend', 'reinstate'] as const;
+
 /** What staff can still do on a report. A resolved one stays usable, to suspend after hiding, or to undo. */
 export function availableActions(
   report: ReportRow,
@@ -21,7 +23,7 @@ export function availableActions(
     suspend: accountStatus === 'active',
     reinstate: accountStatus === 'suspended',
   };
-  return (['dismiss', 'hide', 'suspend', 'reinstate'] as const).filter((action) => possible[action]);
+  return STAFF_ACTIONS.filter((action) => possible[action]);
 }
 
 export function reportNotFound(): ApiError {

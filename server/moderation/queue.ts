@@ -1,4 +1,4 @@
-import { asc, desc, eq, lt } from 'drizzle-orm';
+import { asc, desc, eq, inArray, lt, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { Paged } from '@core/api/common';
@@ -14,29 +14,6 @@ export const CONSOLE_PAGE_SIZE = 50;
 
 const reporters = alias(users, 'reporters');
 
-export interface Queue {
-  readonly reports: readonly ReportRow[];
-  readonly total: number;
-  readonly page: number;
-}
-
-/** Open reports, the earliest deadline first. */
-export async function readQueue(db: Database, page: number): Promise<Queue> {
-  const isOpen = eq(reports.status, 'open');
-  const rows = await db
-    .select()
-    .from(reports)
-    .where(isOpen)
-    .orderBy(asc(reports.dueAt), asc(reports.id))
-    .limit(CONSOLE_PAGE_SIZE)
-    .offset((page - 1) * CONSOLE_PAGE_SIZE);
-  return { reports: rows, total: await db.$count(reports, isOpen), page };
-}
-
-export async function countOverdue(db: Database, now: Date): Promise<number> {
-  return db.$count(reports, isOverdue(now));
-}
-
 export interface ReportFile {
   readonly report: ReportRow;
   readonly accountStatus: UserRow['status'];
@@ -45,20 +22,48 @@ export interface ReportFile {
   readonly actions: readonly StaffActionRow[];
 }
 
-export async function readReportFile(db: Database, reportId: string): Promise<ReportFile> {
-  const [found] = await db
+async function readFiles(db: Database, where: SQL, page = 1): Promise<ReportFile[]> {
+  const found = await db
     .select({ report: reports, accountStatus: users.status, reporterHandle: reporters.handle })
     .from(reports)
     .innerJoin(users, eq(users.id, reports.accusedId))
     .innerJoin(reporters, eq(reporters.id, reports.reporterId))
-    .where(eq(reports.id, reportId));
-  if (!found) throw reportNotFound();
+    .where(where)
+    .orderBy(asc(reports.dueAt), asc(reports.id))
+    .limit(CONSOLE_PAGE_SIZE)
+    .offset((page - 1) * CONSOLE_PAGE_SIZE);
+  const ids = found.map(({ report }) => report.id);
   const actions = await db
     .select()
     .from(staffActions)
-    .where(eq(staffActions.reportId, reportId))
+    .where(inArray(staffActions.reportId, ids))
     .orderBy(asc(staffActions.id));
-  return { ...found, actions };
+  return found.map((file) => ({
+    ...file,
+    actions: actions.filter((row) => row.reportId === file.report.id),
+  }));
+}
+
+export async function readReportFile(db: Database, reportId: string): Promise<ReportFile> {
+  const [file] = await readFiles(db, eq(reports.id, reportId));
+  if (!file) throw reportNotFound();
+  return file;
+}
+
+export interface Queue {
+  readonly files: readonly ReportFile[];
+  readonly total: number;
+  readonly page: number;
+}
+
+/** Open reports, the earliest deadline first. */
+export async function readQueue(db: Database, page: number): Promise<Queue> {
+  const isOpen = eq(reports.status, 'open');
+  return { files: await readFiles(db, isOpen, page), total: await db.$count(reports, isOpen), page };
+}
+
+export async function countOverdue(db: Database, now: Date): Promise<number> {
+  return db.$count(reports, isOverdue(now));
 }
 
 export interface RecordEntry {
