@@ -1,33 +1,23 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { PostRequest } from '@core/api/posts';
-import { splitMentions } from '@core/post-rules';
-import { cleanText, TEXT_LIMITS, textProblem } from '@core/text';
+import { cleanText, TEXT_LIMITS } from '@core/text';
 import { usdcIdOf } from '@core/token-id';
 
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
-import { users } from '../db/schema/accounts';
 import { feedItems, votes } from '../db/schema/social';
 import type { TradeRow } from '../db/schema/trading';
 import { ApiError } from '../platform/api-error';
+import { requireText } from '../platform/require-text';
 import { addToCount, lockCounts } from '../profiles/counts';
-import { requireVisiblePerson, visibleTo } from '../visibility';
+import { requireVisiblePerson } from '../visibility';
+import { findMentioned } from '../visibility/mentions';
 import { nextRecheck, readHolding } from './holdings';
 import { refreshVote } from './votes';
 
 export function postNotFound(): ApiError {
   return new ApiError(404, 'post_not_found', 'This post is no longer here.');
-}
-
-async function findMentioned(db: Database, authorId: string, text: string): Promise<string[] | null> {
-  const handles = splitMentions(text).flatMap((run) => run.handle ?? []);
-  if (handles.length === 0) return null;
-  const people = await db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(inArray(users.handle, handles), visibleTo(authorId)));
-  return people.map((person) => person.id);
 }
 
 /** Resolves to the post's id. A retry with the same key gives the first post's id, and adds nothing. */
@@ -37,16 +27,15 @@ export async function publishPost(
   request: PostRequest,
   retryKey: string | null,
 ): Promise<string> {
-  const text = cleanText(request.text);
-  const problem = textProblem(text, TEXT_LIMITS.post);
-  if (problem) throw new ApiError(400, 'invalid_text', problem);
+  const text = requireText('text', cleanText(request.text), TEXT_LIMITS.post);
   const token = request.tokenId ? ctx.tokens.require(request.tokenId, 'tokenId') : null;
   const content = { text, tokenId: token?.id ?? null, stance: request.stance ?? null };
 
   const createdAt = ctx.now();
   const priceUsd = token && ctx.tokens.priceUsd(token.id);
   const heldAmount = token && (await readHolding(ctx, authorId, token));
-  const mentionedIds = await findMentioned(ctx.db, authorId, text);
+  const mentioned = await findMentioned(ctx.db, authorId, text);
+  const mentionedIds = mentioned.length > 0 ? mentioned.map(({ userId }) => userId) : null;
 
   return ctx.db.transaction(async (tx) => {
     await lockCounts(tx, authorId);

@@ -21,7 +21,6 @@ it('counts as the server does, suggests handles, and keeps an abandoned draft', 
   await byId(page, 'mention-suggestion').click();
   await byId(page, 'back').click();
   await byId(page, 'keep-draft').click();
-  await byId(page, 'feed-everyone').click();
   await byId(page, 'compose').click();
   await byId(page, 'publish').click();
   await byId(page, 'post-text')

@@ -4,6 +4,7 @@ import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { ConfirmSheet, MenuGroup, MenuRow, Sheet, toast } from '@/components';
 import { useMe } from '@/features/account';
 import { BlockSheet } from '@/features/profiles';
+import { ReportSheet } from '@/features/reports';
 
 import { useDeletePost } from '../hooks/items';
 
@@ -37,6 +38,7 @@ export function PostMenu({ menu, onChange }: Props): ReactNode {
       },
     });
   };
+  const reported = at('report');
   return (
     <>
       <Sheet
@@ -84,6 +86,7 @@ export function PostMenu({ menu, onChange }: Props): ReactNode {
         onClose={close}
       />
       <BlockSheet person={at('block')?.author ?? null} onClose={close} />
+      <ReportSheet target={reported && { type: 'post', id: reported.id }} onClose={close} />
     </>
   );
 }

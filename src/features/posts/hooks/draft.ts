@@ -8,7 +8,7 @@ import { api, newRetryKey } from '@/integrations/api';
 import { hasCode, messageOf } from '@/integrations/api-failure';
 import { userStore } from '@/storage/device-store';
 
-import { restartFeed } from './feed';
+import { chooseFeedScope, restartFeed } from './feed';
 
 interface Content {
   readonly text: string;
@@ -53,6 +53,8 @@ export function useDraft(openedForToken: string | null): Draft {
       api.post<Post>('/posts', content, { idempotencyKey: retryKey }),
     onSuccess() {
       discard();
+      // Following has only other people's posts, so the author would return to a list without theirs.
+      if (!openedForToken) chooseFeedScope('everyone');
       void restartFeed('everyone');
       void refreshSocial();
     },

@@ -2,16 +2,29 @@ import type { FeedItem, FeedScope, ItemPage } from '@core/api/posts';
 import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
+import { useMMKVString } from 'react-native-mmkv';
 
 import { feedPins, SOCIAL_KEYS } from '@/features/profiles';
 import { api } from '@/integrations/api';
 import type { PagedQuery } from '@/integrations/paged-query';
 import { KEPT_OFFLINE, queryClient } from '@/integrations/query-client';
+import { userStore } from '@/storage/device-store';
 
 const NEWEST = { limit: 5, everyMs: 10_000 } as const;
 
 /** Prices and positions are read again this often, while that takes only a few requests. */
 const REREAD = { everyMs: 30_000, maxPages: 3 } as const;
+
+const SCOPE_KEY = 'feed-scope';
+
+/** The list that the Feed tab shows. The choice outlasts a restart, so that offline it opens on what it kept. */
+export function useFeedScope(): FeedScope {
+  return useMMKVString(SCOPE_KEY, userStore)[0] === 'everyone' ? 'everyone' : 'following';
+}
+
+export function chooseFeedScope(scope: FeedScope): void {
+  userStore.set(SCOPE_KEY, scope);
+}
 
 const keyOf = (scope: FeedScope) => [...SOCIAL_KEYS.items, 'feed', scope];
 

@@ -2,25 +2,22 @@ import type { FeedItem, FeedScope } from '@core/api/posts';
 import type { FlashListRef } from '@shopify/flash-list';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Empty, LastUpdated, Page, TabStrip, useGutter } from '@/components';
 import { PeopleToFollow, useRefreshOnReturn } from '@/features/profiles';
-import { userStore } from '@/storage/device-store';
 import { ramps, space } from '@/theme';
 
 import { FeedMasthead } from '../components/FeedMasthead';
 import { ItemList } from '../components/ItemList';
 import { NewPostsPill } from '../components/NewPostsPill';
-import { restartFeed, useFeed } from '../hooks/feed';
+import { chooseFeedScope, restartFeed, useFeed, useFeedScope } from '../hooks/feed';
 
 const SCOPES = [
   { value: 'following', label: 'Following', testID: 'feed-following' },
   { value: 'everyone', label: 'Everyone', testID: 'feed-everyone' },
 ] as const;
-
-const LAST_SCOPE = 'feed-scope';
 
 const EMPTY: Record<FeedScope, ReactNode> = {
   following: (
@@ -44,9 +41,7 @@ const EMPTY: Record<FeedScope, ReactNode> = {
 };
 
 export function FeedScreen(): ReactNode {
-  const [scope, setScope] = useState<FeedScope>(() =>
-    userStore.getString(LAST_SCOPE) === 'everyone' ? 'everyone' : 'following',
-  );
+  const scope = useFeedScope();
   const { query, waiting } = useFeed(scope);
   const list = useRef<FlashListRef<FeedItem>>(null);
   const inset = { paddingHorizontal: useGutter() };
@@ -59,9 +54,8 @@ export function FeedScreen(): ReactNode {
 
   /** Tapping the open list's own tab refreshes it, which a browser has no pull for. */
   function choose(chosen: FeedScope): void {
-    if (chosen === scope) return showNewest();
-    userStore.set(LAST_SCOPE, chosen);
-    setScope(chosen);
+    if (chosen === scope) showNewest();
+    else chooseFeedScope(chosen);
   }
 
   return (

@@ -19,7 +19,8 @@ export function CharacterCount({ text, limit: { max }, testID }: Props): ReactNo
     <Text
       variant="caption"
       color={color}
-      accessibilityLabel={`${count} of ${max} characters`}
+      role="img"
+      aria-label={`${count} of ${max} characters`}
       testID={testID}
     >
       {count}/{max}

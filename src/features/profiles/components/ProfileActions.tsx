@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components';
+import { useOpenConversation } from '@/features/chat';
+import { useOnline } from '@/integrations/connection';
 
 import { FollowButton } from './FollowButton';
 import { ShareButton } from './ShareControls';
@@ -25,9 +27,21 @@ export function OwnActions({ profile }: { readonly profile: Profile }): ReactNod
 }
 
 export function VisitorActions({ profile }: { readonly profile: Profile }): ReactNode {
+  const conversation = useOpenConversation();
+  const isOnline = useOnline();
   return (
     <>
       <FollowButton profile={profile} style={styles.action} />
+      <Button
+        size="compact"
+        variant="neutral"
+        label="Message"
+        testID="message"
+        busy={conversation.isOpening}
+        disabled={!isOnline}
+        onPress={() => conversation.open(profile.id)}
+        style={styles.action}
+      />
       <ShareButton compact profile={profile} />
     </>
   );

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Empty, IconTouch, LoadFailure, MenuGroup, MenuRow, Page, Sheet } from '@/components';
+import { ReportSheet } from '@/features/reports';
 import { ApiFailure, hasCode } from '@/integrations/api-failure';
 import { space } from '@/theme';
 
@@ -96,6 +97,7 @@ export function PersonScreen(): ReactNode {
         </MenuGroup>
       </Sheet>
       <BlockSheet person={sheet === 'block' ? (profile ?? null) : null} onClose={closeSheet} />
+      <ReportSheet target={sheet === 'report' ? { type: 'user', id } : null} onClose={closeSheet} />
     </Page>
   );
 }
