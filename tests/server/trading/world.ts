@@ -9,6 +9,7 @@ import { NETWORK_IDS, NETWORKS, type NetworkId } from '@core/networks';
 import { tokenIdOf } from '@core/token-id';
 import { startWalletProvider } from '@provider/index';
 import { startEvmChain } from '@sandbox/evm';
+import type { LocalChain } from '@sandbox/local-chain';
 import { startSolanaChain } from '@sandbox/solana';
 import { createTrader } from '@sandbox/trader';
 import { signUp } from '@sandbox/users';
@@ -24,12 +25,9 @@ import { startFaultProxy } from './fault-proxy';
 
 const CREDENTIAL = 'a credential that only these tests use';
 
-/** A local chain, with what a test needs to fund it, read it and stand between it and the server. */
-export async function startNetwork(networkId: NetworkId, folder: string) {
-  const options = { dataDir: join(folder, networkId), port: 0 };
-  const chain = await (networkId === 'solana'
-    ? startSolanaChain(options)
-    : startEvmChain(networkId, options));
+/** What a test needs to fund a local chain, read it, and stand between it and the server. */
+export async function watchNetwork(chain: LocalChain) {
+  const { networkId } = chain;
   const reader = chainReader(chain);
   const proxy = await startFaultProxy(chain.rpcUrl);
   /** `native` stands for the network's own token. */
@@ -46,14 +44,17 @@ export async function startNetwork(networkId: NetworkId, folder: string) {
     units: (amount: string, symbol: string) => fromDecimal(amount, token(symbol).decimals),
     fund: (owner: string, symbol: string, amount: string) =>
       chain.fund(owner, token(symbol), fromDecimal(amount, token(symbol).decimals)),
-    async stop() {
-      proxy.stop();
-      await chain.stop();
-    },
   };
 }
 
-export async function startProvider(folder: string, now?: () => Date) {
+async function startNetwork(networkId: NetworkId, folder: string) {
+  const options = { dataDir: join(folder, networkId), port: 0 };
+  return watchNetwork(
+    await (networkId === 'solana' ? startSolanaChain(options) : startEvmChain(networkId, options)),
+  );
+}
+
+async function startProvider(folder: string, now?: () => Date) {
   const provider = await startWalletProvider({
     port: 0,
     dataDir: join(folder, 'provider'),
@@ -135,8 +136,8 @@ async function startWorld(networkIds: readonly NetworkId[], config: Partial<Conf
     },
     async stop() {
       await server.stop();
-      for (const proxy of [absent, provider.proxy]) proxy.stop();
-      await Promise.all([provider.close(), ...started.map((network) => network.stop())]);
+      for (const proxy of [absent, provider.proxy, ...started.map((network) => network.proxy)]) proxy.stop();
+      await Promise.all([provider.close(), ...started.map(({ chain }) => chain.stop())]);
       await rm(folder, { recursive: true, force: true });
     },
   };
