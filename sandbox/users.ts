@@ -1,6 +1,7 @@
 import type { Me, SignedIn, Wallets } from '@core/api/account';
-import type { ErrorBody } from '@core/api/common';
 import { createDeviceKey, type DeviceKey } from '@core/stamp';
+
+import { callApi } from './api-call';
 
 const BIRTH_DATE = '1990-01-15';
 
@@ -34,45 +35,12 @@ export interface SandboxUser {
   readonly deviceKey: DeviceKey;
 }
 
-/** The API's own answer to a step of the sign-up. */
-export class SignUpRefusal extends Error {
-  override readonly name = 'SignUpRefusal';
-
-  constructor(
-    readonly status: number,
-    readonly code: string,
-    message: string,
-  ) {
-    super(message);
-  }
-}
-
-async function send<Reply>(
-  url: string,
-  method: string,
-  body?: object,
-  sessionToken?: string,
-): Promise<Reply> {
-  const response = await fetch(url, {
-    method,
-    headers: {
-      'content-type': 'application/json',
-      ...(sessionToken && { authorization: `Bearer ${sessionToken}` }),
-    },
-    ...(body && { body: JSON.stringify(body) }),
-  });
-  const reply: unknown = response.status === 204 ? undefined : await response.json();
-  if (response.ok) return reply as Reply;
-  const { error } = reply as ErrorBody;
-  throw new SignUpRefusal(response.status, error.code, error.message);
-}
-
 /** The code in the newest e-mail to this address. */
 export async function newestCode({ baseUrl, readMail }: SignUpTarget, email: string): Promise<string> {
   const mailbox = `${baseUrl}/sandbox/mail?to=${encodeURIComponent(email)}`;
   const [newest] = readMail
     ? await readMail(email)
-    : (await send<{ items: SandboxMail[] }>(mailbox, 'GET')).items;
+    : (await callApi<{ items: SandboxMail[] }>(mailbox, 'GET')).items;
   const code = newest?.text.match(/\b\d{6}\b/)?.[0];
   if (!code) throw new Error(`No code was e-mailed to ${email}.`);
   return code;
@@ -80,9 +48,9 @@ export async function newestCode({ baseUrl, readMail }: SignUpTarget, email: str
 
 /** The e-mail and code steps alone. */
 export async function signIn(target: SignUpTarget, email: string, countryCode?: string): Promise<SignedIn> {
-  await send(`${target.baseUrl}/api/auth/codes`, 'POST', { email });
+  await callApi(`${target.baseUrl}/api/auth/codes`, 'POST', { email });
   const code = await newestCode(target, email);
-  return send(`${target.baseUrl}/api/auth/sessions`, 'POST', { email, code, countryCode });
+  return callApi(`${target.baseUrl}/api/auth/sessions`, 'POST', { email, code, countryCode });
 }
 
 /** Takes a user through onboarding over the public API, as the app does. Steps already done are skipped. */
@@ -91,7 +59,7 @@ export async function signUp(target: SignUpTarget, details: SignUpDetails): Prom
   const email = (details.email ?? `${handle.trim()}@example.com`).toLowerCase();
   const { sessionToken, user } = await signIn(target, email, countryCode);
   const step = (method: string, path: string, body?: object): Promise<Me> =>
-    send(`${target.baseUrl}/api/me${path}`, method, body, sessionToken);
+    callApi(`${target.baseUrl}/api/me${path}`, method, body, sessionToken);
 
   let me = user;
   if (me.onboardingStep === 'birth-date') me = await step('PUT', '/birth-date', { birthDate: BIRTH_DATE });

@@ -9,7 +9,8 @@ import { ApiError } from '@server/platform/api-error';
 import { readBytes, readJson } from '@server/platform/http/body';
 import { invalidInput, parseInput } from '@server/platform/input';
 
-import { signUp, SignUpRefusal } from '../users';
+import { ApiRefusal } from '../api-call';
+import { signUp } from '../users';
 import { fund, fundSchema, movePrice, priceSchema, type Controls } from './actions';
 import { controlsPage, transactionPage, type Fields, type Notice } from './views';
 
@@ -53,7 +54,7 @@ export function sandboxPages(controls: Controls): Hono {
     if (!handle.ok) throw invalidInput('handle', handle.message);
     const target = { baseUrl, readMail: services.mailbox.read };
     const user = await signUp(target, { ...details, handle: handle.value }).catch((error: unknown) => {
-      if (!(error instanceof SignUpRefusal)) throw error;
+      if (!(error instanceof ApiRefusal)) throw error;
       throw new ApiError(error.status as ContentfulStatusCode, error.code, error.message);
     });
     return c.json({ id: user.id, email: user.email, sessionToken: user.sessionToken, wallets: user.wallets });

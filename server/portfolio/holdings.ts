@@ -1,36 +1,30 @@
 import { and, eq, lt } from 'drizzle-orm';
 
+import type { Wallets } from '@core/api/account';
 import type { ListedToken } from '@core/catalogue';
 import { toDecimal, USD_DECIMALS } from '@core/money';
-import type { ChainFamily, NetworkId } from '@core/networks';
+import type { NetworkId } from '@core/networks';
 
 import type { ServerContext } from '../context';
 import { wallets } from '../db/schema/accounts';
-import { ApiError } from '../platform/api-error';
 import { within } from '../tokens/within';
+import { findAddresses, walletsMissing } from '../wallets/wallets';
 
 /** How long a node may take before its network shows as unavailable. */
 export const READ_TIMEOUT_MS = 5_000;
 /** `activeAt` only orders deposit watching, so it is written at most this often. */
 const ACTIVE_STEP_MS = 60_000;
 
-export type Addresses = Record<ChainFamily, string>;
-
 /** The user's wallet addresses. Marks the wallets as looked at. */
-export async function visitWallets(ctx: ServerContext, userId: string): Promise<Addresses> {
-  const rows = await ctx.db.select().from(wallets).where(eq(wallets.userId, userId));
-  const [evm, solana] = ['evm', 'solana'].map((family) => rows.find((row) => row.chainFamily === family));
-  if (!evm || !solana) throw new ApiError(409, 'no_wallets', 'Finish setting up your wallets first.');
-
+export async function visitWallets(ctx: ServerContext, userId: string): Promise<Wallets> {
+  const addresses = await findAddresses(ctx.db, userId);
+  if (!addresses) throw walletsMissing();
   const now = ctx.now();
-  const idleSince = new Date(now.getTime() - ACTIVE_STEP_MS);
-  if (rows.some((row) => row.activeAt < idleSince)) {
-    await ctx.db
-      .update(wallets)
-      .set({ activeAt: now })
-      .where(and(eq(wallets.userId, userId), lt(wallets.activeAt, idleSince)));
-  }
-  return { evm: evm.address, solana: solana.address };
+  await ctx.db
+    .update(wallets)
+    .set({ activeAt: now })
+    .where(and(eq(wallets.userId, userId), lt(wallets.activeAt, new Date(now.getTime() - ACTIVE_STEP_MS))));
+  return addresses;
 }
 
 /** By token id. A balance that could not be read is absent, and so is every one when the node is down. */

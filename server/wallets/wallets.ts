@@ -14,12 +14,16 @@ export async function findAddresses(db: Database, userId: string): Promise<Walle
   return evm && solana ? { evm: evm.address, solana: solana.address } : null;
 }
 
+export function walletsMissing(): ApiError {
+  return new ApiError(409, 'wallets_missing', 'Finish setting up your wallets first.');
+}
+
 export async function requireWallet(db: Database, userId: string, family: ChainFamily): Promise<WalletRow> {
   const [wallet] = await db
     .select()
     .from(wallets)
     .where(and(eq(wallets.userId, userId), eq(wallets.chainFamily, family)));
-  if (!wallet) throw new ApiError(409, 'wallets_missing', 'Finish setting up your wallets first.');
+  if (!wallet) throw walletsMissing();
   return wallet;
 }
 
