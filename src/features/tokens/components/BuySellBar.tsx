@@ -11,6 +11,9 @@ import { space } from '@/theme';
 
 import { usdcElsewhere } from '../usdc-for-buy';
 
+/** What is pinned on Token detail grows only this much, so that large text leaves room to scroll. */
+export const PINNED_TEXT_SCALE = 1.3;
+
 /** Pinned at the foot of Token detail, with any reason for a block above the buttons. */
 export function BuySellBar({ token }: { readonly token: Token }): ReactNode {
   const { id, networkId, symbol } = token;
@@ -65,7 +68,7 @@ export function BuySellBar({ token }: { readonly token: Token }): ReactNode {
           style={styles.side}
         />
       </View>
-      <Text variant="caption" color="muted" align="center">
+      <Text maxFontSizeMultiplier={PINNED_TEXT_SCALE} variant="caption" color="muted" align="center">
         Not investment advice
       </Text>
     </>
@@ -82,11 +85,11 @@ function Reason({ message, action, children }: ReasonProps): ReactNode {
   return (
     <View style={styles.reason}>
       <View aria-live="polite" style={styles.words}>
-        <Text variant="caption" color="caution" testID="buy-reason">
+        <Text maxFontSizeMultiplier={PINNED_TEXT_SCALE} variant="caption" color="caution" testID="buy-reason">
           {message}
         </Text>
         {children ? (
-          <Text variant="caption" color="secondary">
+          <Text maxFontSizeMultiplier={PINNED_TEXT_SCALE} variant="caption" color="secondary">
             {children}
           </Text>
         ) : null}

@@ -19,6 +19,9 @@ const RANGE_CHOICES = CHART_RANGES.map((value) => ({ value, label: value, testID
 const RANGE_NAMES: Record<ChartRange, string> = { '1H': 'Past hour', '1D': 'Past day', '1W': 'Past week' };
 const WEB_VIEW = { scrollEnabled: false, style: { height: CHART_HEIGHT, backgroundColor: colors.page } };
 
+/** Four longer prices do not fit across a small phone. */
+const STRIP_FIGURE_LENGTH = 10;
+
 type Levels = Pick<Candle, 'open' | 'high' | 'low' | 'close'>;
 
 /** The strip of figures covers the whole range, or the candle under the crosshair. */
@@ -63,7 +66,7 @@ export function PriceChart({ token }: { readonly token: Token }): ReactNode {
     <View style={styles.chart}>
       <View style={styles.strip} testID="chart-figures">
         <Figures
-          layout="strip"
+          layout={fiat.price(token.priceUsd).length > STRIP_FIGURE_LENGTH ? 'grid' : 'strip'}
           figures={[
             { label: 'Open', value: figure(levels?.open) },
             { label: 'High', value: figure(levels?.high) },

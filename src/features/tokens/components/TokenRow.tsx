@@ -1,7 +1,6 @@
 import type { Holding } from '@core/api/portfolio';
 import type { Token } from '@core/api/token';
-import { formatTokens, formatPercent } from '@core/format';
-import { NETWORKS } from '@core/networks';
+import { formatTokens } from '@core/format';
 import { usdcIdOf } from '@core/token-id';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -36,11 +35,9 @@ export const TokenRow = memo(function TokenRow({
   const usd = holding ? holding.valueUsd : token.priceUsd;
   const figure = holding ? veil(fiat.value(usd)) : fiat.price(usd);
   const detail = holding ? veil(describeAmount(holding)) : token.name;
-  const change = token.change24h === null ? '' : `, ${formatPercent(token.change24h)} in 24 hours`;
 
   return (
     <TouchRow
-      aria-label={`${token.symbol} on ${NETWORKS[token.networkId].name}, ${detail}, ${figure}${change}`}
       testID={`token-${token.id}`}
       onPress={() => {
         rememberToken(token);

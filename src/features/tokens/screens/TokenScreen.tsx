@@ -25,7 +25,7 @@ import { Change, useFiat } from '@/features/wallet';
 import { hasCode } from '@/integrations/api-failure';
 import { space } from '@/theme';
 
-import { BuySellBar } from '../components/BuySellBar';
+import { BuySellBar, PINNED_TEXT_SCALE } from '../components/BuySellBar';
 import { NetworkBadge } from '../components/NetworkBadge';
 import { PositionPanel } from '../components/PositionPanel';
 import { CHART_HEIGHT, PriceChart } from '../components/PriceChart';
@@ -83,7 +83,12 @@ function Title({ token }: { readonly token: Token }): ReactNode {
       <View style={styles.identity}>
         <TokenLogo token={token} />
         <View>
-          <Text role="heading" variant="heading" style={styles.tight}>
+          <Text
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+            style={styles.tight}
+          >
             {token.symbol}
           </Text>
           <View style={styles.badge}>
@@ -94,6 +99,7 @@ function Title({ token }: { readonly token: Token }): ReactNode {
       <View style={styles.price}>
         <Text
           variant="heading"
+          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
           color={token.priceUsd ? 'text' : 'muted'}
           testID="token-price"
           style={styles.tight}

@@ -1,7 +1,7 @@
 import type { Balances } from '@core/api/portfolio';
 import { NETWORKS } from '@core/networks';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, IconTouch, LastUpdated, Skeleton, Text, Touch } from '@/components';
 import { space } from '@/theme';
@@ -18,6 +18,7 @@ const DISPLAY_LENGTH = 11;
 export function BalanceSummary({ onOpen }: { readonly onOpen?: () => void }): ReactNode {
   const query = useBalances();
   const fiat = useFiat();
+  const { fontScale } = useWindowDimensions();
   const { isHidden, toggle, veil } = usePrivacy();
   const total = veil(fiat.value(query.data?.totalUsd));
   const change = query.data?.change24h;
@@ -26,7 +27,7 @@ export function BalanceSummary({ onOpen }: { readonly onOpen?: () => void }): Re
     <Skeleton variant="display" width={160} />
   ) : (
     <Text
-      variant={total.length > DISPLAY_LENGTH ? 'title' : 'display'}
+      variant={total.length * fontScale > DISPLAY_LENGTH ? 'title' : 'display'}
       testID="total-balance"
       style={styles.shrink}
     >
@@ -95,6 +96,6 @@ const styles = StyleSheet.create({
   },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', minHeight: 54 },
   figure: { flexDirection: 'row', alignItems: 'center', gap: space.xxs, minHeight: 48 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   toggle: { marginRight: -space.sm },
 });

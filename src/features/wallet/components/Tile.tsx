@@ -1,11 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Text, Touch } from '@/components';
 import { colors, radius, space } from '@/theme';
-
-/** Four fit across a small phone, and wrap once the text is larger. */
-const MIN_WIDTH = 66;
 
 const LOOKS = {
   plain: { borderColor: colors.hairline, backgroundColor: colors.raised },
@@ -20,20 +17,14 @@ interface Props extends ComponentProps<typeof Touch> {
 
 /** A picture over a label, sharing a row equally with its neighbours. */
 export function Tile({ label, look, children, ...touch }: Props): ReactNode {
-  const { fontScale } = useWindowDimensions();
   return (
     <Touch
       aria-label={label}
       {...touch}
-      style={[
-        styles.tile,
-        LOOKS[look],
-        { flexBasis: MIN_WIDTH * fontScale },
-        touch.disabled && styles.disabled,
-      ]}
+      style={[styles.tile, LOOKS[look], touch.disabled && styles.disabled]}
     >
       {children}
-      <Text variant="caption" align="center">
+      <Text variant="caption" align="center" style={styles.label}>
         {label}
       </Text>
     </Touch>
@@ -45,7 +36,7 @@ export function TileRow(props: ViewProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
     flexGrow: 1,
     minHeight: 64,
@@ -56,5 +47,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.md,
   },
+  // Four fit across a small phone. A longer label widens its tile, and the row wraps.
+  label: { minWidth: 64 },
   disabled: { opacity: 0.4 },
 });
