@@ -6,16 +6,12 @@ import { NATIVE } from '../token-id';
 import { TRADE_TIMEOUT_MS } from '../trade-states';
 import { EVM_VENUES, type EvmNetworkId } from '../venues/evm';
 import { allowanceFor, poolToken, ROUTER_ABI, routerCalls, swapData, tokenCall } from '../venues/evm-calls';
-import { MismatchError, type Decoded, type DecodedStep, type Intent, type SwapIntent } from './intent';
+import { insist, type Decoded, type DecodedStep, type Intent, type SwapIntent } from './intent';
 
 type Transaction = TransactionSerializableEIP1559;
 
 /** A first token, then one or two hops of a fee and a token. */
 const PATH = /^0x([0-9a-f]{40})([0-9a-f]{6})(?:([0-9a-f]{40})([0-9a-f]{6}))?([0-9a-f]{40})$/;
-
-function insist(holds: boolean, what: string): asserts holds {
-  if (!holds) throw new MismatchError(`The transaction's ${what} differs from your quote.`);
-}
 
 const isSame = (a: string | null | undefined, b: string): boolean => a?.toLowerCase() === b.toLowerCase();
 

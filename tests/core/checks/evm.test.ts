@@ -6,9 +6,18 @@ import { checkTransactions } from '@core/checks';
 import { MismatchError, type SwapIntent, type WithdrawIntent } from '@core/checks/intent';
 import { NETWORKS } from '@core/networks';
 import { EVM_VENUES } from '@core/venues/evm';
-import { allowanceFor, encodePath, poolToken, ROUTER_ABI, routerCalls, tokenCall } from '@core/venues/evm-calls';
+import {
+  allowanceFor,
+  encodePath,
+  poolToken,
+  ROUTER_ABI,
+  routerCalls,
+  tokenCall,
+} from '@core/venues/evm-calls';
 
-const [OWNER, FEES, SPONSOR, TOKEN, STRANGER] = [1, 2, 3, 4, 5].map((digit) => `0x${String(digit).repeat(40)}` as const);
+const [OWNER, FEES, SPONSOR, TOKEN, STRANGER] = [1, 2, 3, 4, 5].map(
+  (digit) => `0x${String(digit).repeat(40)}` as const,
+);
 const USDC = NETWORKS.base.usdc.address;
 const { router } = EVM_VENUES.base;
 const NOW = new Date('2027-01-01T00:00:00Z');
@@ -16,7 +25,16 @@ const SECONDS = BigInt(NOW.getTime() / 1000);
 
 const BASICS = { networkId: 'base', owner: OWNER, maxNetworkCost: 9_000_000n, repayment: null } as const;
 const REPAYMENT = { sponsor: SPONSOR, amount: 40_000n };
-const BUY: SwapIntent = { ...BASICS, kind: 'swap', from: USDC, to: TOKEN, amountIn: 100_000_000n, fee: 1_000_000n, feeAddress: FEES, minOut: 777n };
+const BUY: SwapIntent = {
+  ...BASICS,
+  kind: 'swap',
+  from: USDC,
+  to: TOKEN,
+  amountIn: 100_000_000n,
+  fee: 1_000_000n,
+  feeAddress: FEES,
+  minOut: 777n,
+};
 const SWAPS: Record<string, SwapIntent> = {
   'token to token': BUY,
   'token to native': { ...BUY, to: 'native' },
@@ -26,19 +44,35 @@ const SWAPS: Record<string, SwapIntent> = {
 const WITHDRAWAL: WithdrawIntent = { ...BASICS, kind: 'withdraw', destination: TOKEN, amount: 5_000_000n };
 
 const pathOf = (...tokens: string[]) =>
-  encodePath(poolToken('base', tokens[0]), tokens.slice(1).map((token) => ({ fee: 500, tokenOut: poolToken('base', token) })));
-const approval = (token: string, amount: bigint, spender: string = router) => ({ to: token, data: tokenCall('approve', spender, amount) });
+  encodePath(
+    poolToken('base', tokens[0]),
+    tokens.slice(1).map((token) => ({ fee: 500, tokenOut: poolToken('base', token) })),
+  );
+const approval = (token: string, amount: bigint, spender: string = router) => ({
+  to: token,
+  data: tokenCall('approve', spender, amount),
+});
 const transfer = (to: string, amount: bigint) => ({ to: USDC, data: tokenCall('transfer', to, amount) });
 
-function callsOf(intent: SwapIntent, { path = pathOf(intent.from, intent.to), deadline = SECONDS + 300n, edit = (calls) => calls } = {}) {
+function callsOf(
+  intent: SwapIntent,
+  { path = pathOf(intent.from, intent.to), deadline = SECONDS + 300n, edit = (calls) => calls } = {},
+) {
   const inner = edit(routerCalls(intent, path).map(({ data }) => data));
-  const swap = { to: router, data: encodeFunctionData({ abi: ROUTER_ABI, functionName: 'multicall', args: [deadline, inner] }) };
-  return intent.from === 'native' ? [{ ...swap, value: intent.amountIn }] : [approval(intent.from, allowanceFor(intent)), swap];
+  const swap = {
+    to: router,
+    data: encodeFunctionData({ abi: ROUTER_ABI, functionName: 'multicall', args: [deadline, inner] }),
+  };
+  return intent.from === 'native'
+    ? [{ ...swap, value: intent.amountIn }]
+    : [approval(intent.from, allowanceFor(intent)), swap];
 }
 
 function check(intent, calls) {
   const terms = { chainId: 8453, gas: 300_000n, maxFeePerGas: 10n, maxPriorityFeePerGas: 1n };
-  const transactions = calls.map((call, index) => serializeTransaction({ ...terms, nonce: 7 + index, ...call }));
+  const transactions = calls.map((call, index) =>
+    serializeTransaction({ ...terms, nonce: 7 + index, ...call }),
+  );
   return checkTransactions(intent, transactions, NOW);
 }
 const withLast = (calls, change) => [...calls.slice(0, -1), { ...calls.at(-1), ...change }];
@@ -74,7 +108,13 @@ describe.each(Object.entries(SWAPS))('a %s swap', (_, intent) => {
     ['gas price', withLast(honest, { maxFeePerGas: 31n })],
     ['length', withLast(honest, { data: `${honest.at(-1).data}00` })],
     ['access list', withLast(honest, { accessList: [{ address: STRANGER, storageKeys: [] }] })],
-    ['type', withLast(honest, { type: 'eip7702', authorizationList: [{ address: STRANGER, chainId: 0, nonce: 0, r: '0x1', s: '0x1', yParity: 0 }] })],
+    [
+      'type',
+      withLast(honest, {
+        type: 'eip7702',
+        authorizationList: [{ address: STRANGER, chainId: 0, nonce: 0, r: '0x1', s: '0x1', yParity: 0 }],
+      }),
+    ],
     ['first transaction', [transfer(STRANGER, 1n), ...honest]],
     ['last transaction', [...honest, transfer(STRANGER, 1n)]],
     ['count, to none', []],
@@ -85,7 +125,9 @@ describe.each(Object.entries(SWAPS))('a %s swap', (_, intent) => {
   it('is refused with any digit changed, but for the deadline and the fee tier', () => {
     const { data } = honest.at(-1);
     const tier = data.indexOf(pathOf(intent.from, intent.to).slice(2)) + 40;
-    const place = fc.integer({ min: 2, max: data.length - 1 }).filter((at) => (at < 10 || at >= 74) && (at < tier || at >= tier + 6));
+    const place = fc
+      .integer({ min: 2, max: data.length - 1 })
+      .filter((at) => (at < 10 || at >= 74) && (at < tier || at >= tier + 6));
     fc.assert(
       fc.property(place, fc.integer({ min: 1, max: 15 }), (at, step) => {
         const digit = ((parseInt(data[at], 16) + step) % 16).toString(16);
@@ -121,8 +163,13 @@ describe('a withdrawal', () => {
   const cancel = { ...BASICS, kind: 'cancel' };
 
   it('passes alone, after its repayment, or as a cancel', () => {
-    expect(check(WITHDRAWAL, [send]).steps).toEqual([{ kind: 'send', token: USDC, amount: 5_000_000n, to: TOKEN }]);
-    expect(check(sponsored, [transfer(SPONSOR, 40_000n), send]).steps.map(({ kind }) => kind)).toEqual(['repay', 'send']);
+    expect(check(WITHDRAWAL, [send]).steps).toEqual([
+      { kind: 'send', token: USDC, amount: 5_000_000n, to: TOKEN },
+    ]);
+    expect(check(sponsored, [transfer(SPONSOR, 40_000n), send]).steps.map(({ kind }) => kind)).toEqual([
+      'repay',
+      'send',
+    ]);
     expect(check(cancel, [{ to: OWNER }]).steps).toEqual([{ kind: 'cancel' }]);
   });
 

@@ -66,7 +66,9 @@ describe('deposits', () => {
 
   it('take as many calls with 100,000 wallets as with 10', async () => {
     async function callsWith(count: number) {
-      const { catchUp } = await watch(Array.from({ length: count }, (_, index) => `0x${String(index).padStart(40, '0')}`));
+      const { catchUp } = await watch(
+        Array.from({ length: count }, (_, index) => `0x${String(index).padStart(40, '0')}`),
+      );
       await evm.wallet({ USDC: '1' });
       const methods = [];
       evm.proxy.fault = (call, forward) => (methods.push(...call.methods), forward());
@@ -79,16 +81,19 @@ describe('deposits', () => {
 });
 
 describe('prices', () => {
-  const dollars = async (symbol: string) => Number((await evm.chain.prices(listed())).get(evm.token(symbol).id)) / 1e18;
+  const dollars = async (symbol: string) =>
+    Number((await evm.chain.prices(listed())).get(evm.token(symbol).id)) / 1e18;
 
-  it.each([['WBTC', 95_000], ['PEPE', 0.000_011], ['FLOKI', 0.000_14], ['ETH', 3_000]])(
-    'give %s from its pools, and follow a move',
-    async (symbol, usd) => {
-      expect((await dollars(symbol)) / usd).toBeCloseTo(1, 6);
-      await evm.local.movePrice(evm.token(symbol), -12.5);
-      expect((await dollars(symbol)) / usd).toBeCloseTo(0.875, 6);
-    },
-  );
+  it.each([
+    ['WBTC', 95_000],
+    ['PEPE', 0.000_011],
+    ['FLOKI', 0.000_14],
+    ['ETH', 3_000],
+  ])('give %s from its pools, and follow a move', async (symbol, usd) => {
+    expect((await dollars(symbol)) / usd).toBeCloseTo(1, 6);
+    await evm.local.movePrice(evm.token(symbol), -12.5);
+    expect((await dollars(symbol)) / usd).toBeCloseTo(0.875, 6);
+  });
 
   it('are read in bounded calls for a large catalogue, leaving out tokens with no pool', async () => {
     const poolless = Array.from({ length: 300 }, (_, index) => ({
@@ -115,7 +120,13 @@ describe('inspecting a token', () => {
   it('reads its decimals, name and pools', async () => {
     const { contractAddress } = evm.token('NEW');
     const inspected = await evm.chain.inspectToken(contractAddress.toLowerCase(), []);
-    expect(inspected).toEqual({ contractAddress, decimals: 12, symbol: 'NEW', name: 'Unlisted Sample', pools: [expect.any(String)] });
+    expect(inspected).toEqual({
+      contractAddress,
+      decimals: 12,
+      symbol: 'NEW',
+      name: 'Unlisted Sample',
+      pools: [expect.any(String)],
+    });
   });
 
   it.each([
@@ -132,15 +143,22 @@ describe('inspecting a token', () => {
 });
 
 describe('a diagnosis', () => {
-  const faults = async (chain, tokens) => (await chain.diagnose(tokens)).filter(({ ok }) => !ok).map(({ check }) => check);
+  const faults = async (chain, tokens) =>
+    (await chain.diagnose(tokens)).filter(({ ok }) => !ok).map(({ check }) => check);
 
   it('finds nothing wrong with the sandbox', async () => {
     expect(await faults(evm.chain, listed())).toEqual([]);
   });
 
   it("names another network's node, wrong decimals and an empty sponsor", async () => {
-    expect(await faults(createEvmChain(NETWORKS.base, evm.settings), [])).toEqual(['chain id', 'contract code']);
+    expect(await faults(createEvmChain(NETWORKS.base, evm.settings), [])).toEqual([
+      'chain id',
+      'contract code',
+    ]);
     const poor = createEvmChain(NETWORKS.ethereum, { ...evm.settings, sponsorKey: `0x${'7'.repeat(64)}` });
-    expect(await faults(poor, [{ ...evm.token('USDC'), decimals: 18 }])).toEqual(['token decimals', 'sponsor balance']);
+    expect(await faults(poor, [{ ...evm.token('USDC'), decimals: 18 }])).toEqual([
+      'token decimals',
+      'sponsor balance',
+    ]);
   });
 });
