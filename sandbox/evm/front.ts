@@ -58,10 +58,12 @@ export async function startFront(
 ): Promise<{ url: string; stop(): Promise<void> }> {
   const methods = ownMethods(anvil, miner, prices);
 
+  const isRead = ({ method }: Call): boolean => !methods.has(method) && !ALTERS_STATE.test(method);
+
   async function answer(call: Call): Promise<string> {
     const { id = null, method, params = [] } = call;
+    if (isRead(call)) return anvil.post(JSON.stringify(call));
     const own = methods.get(method);
-    if (!own && !ALTERS_STATE.test(method)) return anvil.post(JSON.stringify(call));
     try {
       const result = await (own ? own(params) : miner.alter(method, params));
       return JSON.stringify({ jsonrpc: '2.0', id, result: result ?? null });
@@ -73,7 +75,14 @@ export async function startFront(
 
   async function answerBody(body: string): Promise<string> {
     const calls: Call | Call[] = JSON.parse(body);
-    return Array.isArray(calls) ? `[${(await Promise.all(calls.map(answer))).join()}]` : answer(calls);
+    if (!Array.isArray(calls)) return answer(calls);
+    // A batch's reads stay one request to the node. Replies may come in any order.
+    const reads = calls.filter(isRead);
+    const replies = await Promise.all([
+      ...(reads.length > 0 ? [anvil.post(JSON.stringify(reads)).then((list) => list.slice(1, -1))] : []),
+      ...calls.filter((call) => !isRead(call)).map(answer),
+    ]);
+    return `[${replies.join()}]`;
   }
 
   const server = createServer((request, response) => {

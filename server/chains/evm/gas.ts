@@ -134,7 +134,7 @@ export async function readDataFee(
 
 /** Gas used is after refunds, and a call passes on only 63/64 of what it has, so a limit needs room. */
 function limitFor(gasUsed: bigint): bigint {
-  return gasUsed === PLAIN_TRANSFER_GAS ? gasUsed : (gasUsed * 13n) / 10n + 20_000n;
+  return gasUsed === PLAIN_TRANSFER_GAS ? gasUsed : (gasUsed * 14n) / 10n + 20_000n;
 }
 
 export interface Costing extends Pick<Pricing, 'networkCost' | 'maxNetworkCost' | 'nativeNeeded'> {
@@ -143,10 +143,15 @@ export interface Costing extends Pick<Pricing, 'networkCost' | 'maxNetworkCost' 
   readonly outlay: bigint;
 }
 
-/** The data fee follows Ethereum's prices, so the most that it can be is taken as double. */
-export function costOf({ fees, nonce }: Standing, gasUsed: readonly bigint[], dataFee: bigint): Costing {
+/** The data fee follows Ethereum's prices, so the most that it can be is taken as double. `spareGas` widens the last limit. */
+export function costOf(
+  { fees, nonce }: Standing,
+  gasUsed: readonly bigint[],
+  dataFee: bigint,
+  spareGas = 0n,
+): Costing {
   const total = (amounts: readonly bigint[]): bigint => amounts.reduce((sum, amount) => sum + amount, 0n);
-  const limits = gasUsed.map(limitFor);
+  const limits = gasUsed.map((gas, index) => limitFor(gas) + (index === gasUsed.length - 1 ? spareGas : 0n));
   const price = fees.baseFee + fees.tip < fees.maxFee ? fees.baseFee + fees.tip : fees.maxFee;
   const maxNetworkCost = total(limits) * fees.maxFee + 2n * dataFee;
   return {

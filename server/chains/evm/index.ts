@@ -13,11 +13,13 @@ import { createOutcomeReader } from './outcome';
 import { createPoolFinder } from './pools';
 import { assemble, broadcast, build } from './submit';
 import { quoteSwap } from './swap-quote';
+import { createTrialRunner } from './trial';
 import { quoteReplacement, quoteWithdrawal } from './withdrawal-quote';
 
 export function createEvmChain(network: EvmNetwork, settings: ChainSettings): Chain {
   const node = connectNode(network, settings.rpcUrl);
   const findPools = createPoolFinder(node);
+  const runTrial = createTrialRunner(node);
   const sponsor = settings.sponsorKey === null ? null : privateKeyToAccount(settings.sponsorKey as Hex);
   const parties = { feeAddress: getAddress(settings.feeAddress), sponsorAddress: sponsor?.address ?? null };
   return {
@@ -26,7 +28,7 @@ export function createEvmChain(network: EvmNetwork, settings: ChainSettings): Ch
     balances: (owner, tokens) => readBalances(node, owner, tokens),
     prices: (tokens) => readPrices(node, findPools, tokens),
     nativeReserve: () => readReserve(node),
-    quoteSwap: (request) => quoteSwap(node, findPools, parties, request),
+    quoteSwap: (request) => quoteSwap(node, findPools, runTrial, parties, request),
     quoteWithdrawal: (request) => quoteWithdrawal(node, parties.sponsorAddress, request),
     quoteReplacement: (request) => quoteReplacement(node, parties.sponsorAddress, request),
     build: (intent, plan) => build(node, intent, plan),

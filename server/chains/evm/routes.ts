@@ -1,5 +1,6 @@
 import { parseAbi, type Address, type Hex } from 'viem';
 
+import { splitFee } from '@core/money';
 import { encodePath } from '@core/venues/evm-calls';
 
 import { nodeRefusal, read, readAll, readOne, type EvmNode, type Read } from './node';
@@ -12,20 +13,18 @@ const QUOTER_ABI = parseAbi([
 /** Where the quoter stops a swap that has run out of liquidity: one inside TickMath's bounds. */
 const PRICE_LIMITS = [4295128740n, 1461446703485210103287273052203988822378723970341n];
 const MILLION = 1_000_000n;
+const WHOLE = 10n ** 36n;
 
 export type Route = readonly [Leg, ...Leg[]];
 
 export interface Fill {
   readonly amountOut: bigint;
   readonly gas: bigint;
+  /** The square root of each pool's price once the swap is done. */
+  readonly pricesAfter: readonly bigint[];
 }
 
 export const pathOf = (route: Route): Hex => encodePath(route[0].tokenIn, route);
-
-export function reversed(route: Route): Route {
-  const legs = route.map((leg) => ({ ...leg, tokenIn: leg.tokenOut, tokenOut: leg.tokenIn })).reverse();
-  return legs as unknown as Route;
-}
 
 /** Every direct route, and every route through the wrapped native token or USDC. */
 export async function findRoutes(
@@ -58,7 +57,11 @@ export function fillOf(node: EvmNode, route: Route, amountIn: bigint): Read<Fill
     ...quote,
     decode(data) {
       const [amountOut, pricesAfter, , gas] = quote.decode(data);
-      return { amountOut: pricesAfter.some((price) => PRICE_LIMITS.includes(price)) ? 0n : amountOut, gas };
+      return {
+        amountOut: pricesAfter.some((price) => PRICE_LIMITS.includes(price)) ? 0n : amountOut,
+        gas,
+        pricesAfter,
+      };
     },
   };
 }
@@ -94,4 +97,29 @@ export function outAtSpot(
     const sqrtPrice = sqrtPrices.get(leg.pool);
     return sqrtPrice ? convertAtSpot(leg, sqrtPrice, (amount * (MILLION - BigInt(leg.fee))) / MILLION) : 0n;
   }, amountIn);
+}
+
+/**
+ * What selling a fill straight back returns, on the pools as the swap leaves them. Returning the share `a`
+ * of a pool's output recovers `a / (1 - (1 - a) * moved)` of its input, where `moved` is how far the swap
+ * took the price's square root. That is exact while the pool's liquidity is even over the move.
+ */
+export function soldBack(
+  route: Route,
+  sqrtPrices: ReadonlyMap<Address, bigint | null>,
+  amountIn: bigint,
+  { amountOut, pricesAfter }: Fill,
+): bigint {
+  const share = route.reduceRight(
+    (returned, leg, index) => {
+      const lessFee = (amount: bigint): bigint => (amount * (MILLION - BigInt(leg.fee))) / MILLION;
+      const [before, after] = [sqrtPrices.get(leg.pool), pricesAfter[index]];
+      if (!before || !after || returned === 0n) return 0n;
+      const moved = WHOLE - (after < before ? (after * WHOLE) / before : (before * WHOLE) / after);
+      const paid = lessFee(returned);
+      return lessFee((paid * WHOLE) / (WHOLE - ((WHOLE - paid) * moved) / WHOLE));
+    },
+    (splitFee(amountOut).swapped * WHOLE) / amountOut,
+  );
+  return (amountIn * share) / WHOLE;
 }

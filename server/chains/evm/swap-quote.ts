@@ -7,14 +7,13 @@ import { allowanceFor, poolToken, swapData, tokenCall } from '@core/venues/evm-c
 
 import type { Hop, SwapPricing, SwapRequest } from '../chain';
 import { ChainRefusal } from '../refusal';
-import { costOf, readDataFee, readStanding, simulate, type Call, type GasPlan } from './gas';
+import { costOf, readStanding, type Call, type GasPlan } from './gas';
 import { balanceOf } from './market';
-import { decodeOrNull, read, readAll, type EvmNode, type Read } from './node';
+import { read, type EvmNode, type Read } from './node';
 import { spotOf, type PoolFinder } from './pools';
-import { fillOf, findRoutes, outAtSpot, pathOf, readFills, reversed, type Fill, type Route } from './routes';
+import { fillOf, findRoutes, outAtSpot, pathOf, readFills, soldBack, type Fill, type Route } from './routes';
+import type { TrialRunner } from './trial';
 
-/** For nodes that cannot simulate: an approval, and what the router adds to the quoter's figure. */
-const USUAL_GAS = { approval: 48_000n, router: 75_000n } as const;
 /** Pools count a swap's amount in a signed 256-bit number, and their liquidity in 128 bits. */
 const MAX_AMOUNT = 2n ** 128n;
 const FAR_DEADLINE = 0xffff_ffffn;
@@ -54,10 +53,11 @@ export function swapCalls(
   ];
 }
 
-/** One round trip prices every route and reads the wallet. A second measures the gas of the best. */
+/** One round trip prices every route and reads the wallet. A second, unless a like swap was just tried, measures the best. */
 export async function quoteSwap(
   node: EvmNode,
   findPools: PoolFinder,
+  runTrial: TrialRunner,
   parties: Parties,
   request: SwapRequest,
 ): Promise<SwapPricing> {
@@ -72,13 +72,15 @@ export async function quoteSwap(
     balanceOf(owner, from.contractAddress),
     balanceOf(owner, NATIVE),
     allowanceOf(node, owner, ends[0]),
+    balanceOf(owner, to.contractAddress),
+    balanceOf(parties.feeAddress, from.contractAddress),
   ];
   const quotes = routes.map((route) => fillOf(node, route, swapped));
   const [standing, { fills, figures }] = await Promise.all([
     readStanding(node, owner, request.abandoned),
     readFills(node, quotes, [...wallet, ...pools.map(spotOf)]),
   ]);
-  const [held, native, allowance, ...spots] = figures;
+  const [held, native, allowance, heldOut, feesHeld, ...spots] = figures;
   if (held == null || native == null || allowance == null) throw new Error('The wallet could not be read.');
   const sqrtPrices = new Map(pools.map((pool, index) => [pool, spots[index] ?? null]));
   const best = bestOf(routes, fills);
@@ -105,17 +107,29 @@ export async function quoteSwap(
     repayment: sponsor ? { sponsor, amount: allowance > amountIn ? allowance : 1n } : null,
   };
   const calls = swapCalls(node, intent, pathOf(route), allowance, FAR_DEADLINE);
-  const sale = request.withSellBack ? saleOf(node, request, route, fill.amountOut) : null;
   const missing = from.contractAddress === NATIVE ? 0n : allowanceFor(intent) - held;
-  const [measured, dataFee] = await Promise.all([
-    measure(node, { owner: getAddress(owner), route, calls, missing, sale }),
-    readDataFee(node, standing, calls),
-  ]);
-  const usual = calls.map((call) =>
-    call.to === node.venue.router ? fill.gas + USUAL_GAS.router : USUAL_GAS.approval,
-  );
-  const { gasPlan, outlay, ...cost } = costOf(standing, measured?.gasUsed ?? usual, dataFee);
-  const sellBack = measured || !sale ? measured?.sellBack : (await readAll(node, [sale.quote]))[0];
+  const triesSelling = request.withSellBack && to.contractAddress !== NATIVE;
+  const extras = [
+    ...(from.contractAddress === NATIVE ? (['wrapping'] as const) : []),
+    ...(feesHeld ? [] : (['firstFee'] as const)),
+    ...(sponsor ? (['repayment'] as const) : []),
+  ];
+  // Filling an empty balance or allowance costs more gas, and emptying one refunds some.
+  const empties = [missing >= 0n, allowance > allowanceFor(intent), !heldOut];
+  const key = [pathOf(route), from.id, to.id, calls.length, triesSelling, ...extras, ...empties].join();
+  const trial = {
+    owner: getAddress(owner),
+    route,
+    fill,
+    standing,
+    calls,
+    missing,
+    triesSelling,
+    extras,
+    key,
+  };
+  const { gasUsed, dataFee, spareGas, refusedSale } = await runTrial(trial);
+  const { gasPlan, outlay, ...cost } = costOf(standing, gasUsed, dataFee, spareGas);
 
   return {
     ...cost,
@@ -125,7 +139,7 @@ export async function quoteSwap(
     expectedOut: fill.amountOut,
     outAtSpot: outAtSpot(route, sqrtPrices, swapped),
     route: hopsOf(node, request, route),
-    sellBack: sellBack?.amountOut || null,
+    sellBack: request.withSellBack && !refusedSale ? soldBack(route, sqrtPrices, swapped, fill) : null,
     leftover: null,
   };
 }
@@ -138,52 +152,6 @@ function bestOf(
     fills[index]?.amountOut ? [{ route, fill: fills[index] }] : [],
   );
   return filled.sort((a, b) => Number(b.fill.amountOut - a.fill.amountOut))[0];
-}
-
-interface Sale {
-  readonly quote: Read<Fill>;
-  readonly calls: readonly Call[];
-}
-
-/** The quoter stops short of paying the pool, so a transfer to the pool shows whether the token lets it be sold. */
-function saleOf(node: EvmNode, { to }: SwapRequest, route: Route, bought: bigint): Sale {
-  const back = reversed(route);
-  const { swapped } = splitFee(bought);
-  const quote = fillOf(node, back, swapped);
-  const payment = { to: back[0].tokenIn, data: tokenCall('transfer', back[0].pool, swapped) };
-  return {
-    quote,
-    calls: [{ to: quote.target, data: quote.callData }, ...(to.contractAddress === NATIVE ? [] : [payment])],
-  };
-}
-
-interface Trial {
-  readonly owner: Address;
-  readonly route: Route;
-  readonly calls: readonly Call[];
-  readonly missing: bigint;
-  readonly sale: Sale | null;
-}
-
-/** Simulates the swap, then the sale on the pools as the swap leaves them. The first pool lends what the wallet lacks. */
-async function measure(
-  node: EvmNode,
-  trial: Trial,
-): Promise<{ gasUsed: bigint[]; sellBack: Fill | null } | null> {
-  const { owner, calls, missing, sale } = trial;
-  const [{ pool, tokenIn }] = trial.route;
-  const loan = missing > 0n ? [{ from: pool, to: tokenIn, data: tokenCall('transfer', owner, missing) }] : [];
-  const results = await simulate(node, [
-    ...loan,
-    ...[...calls, ...(sale?.calls ?? [])].map((call) => ({ ...call, from: owner })),
-  ]);
-  const own = results?.slice(loan.length, loan.length + calls.length);
-  if (!own?.every(({ ok }) => ok)) return null;
-  const selling = results?.slice(loan.length + calls.length) ?? [];
-  return {
-    gasUsed: own.map(({ gasUsed }) => gasUsed),
-    sellBack: selling[0] && selling.every(({ ok }) => ok) ? decodeOrNull(sale?.quote, selling[0].data) : null,
-  };
 }
 
 function hopsOf(node: EvmNode, { from, to }: SwapRequest, route: Route): Hop[] {

@@ -11,7 +11,7 @@ import { expect, it, onTestFinished } from 'vitest';
 import { startEvmChain } from '@sandbox/evm';
 
 import { chainReader } from '../../server/trading/chain-reader';
-import { isAlive, processTree } from '../../support/processes';
+import { processTree, stillRunning } from '../../support/processes';
 import { temporaryFolder } from '../../support/temporary';
 
 function newFolder() {
@@ -48,7 +48,7 @@ it('keeps every acknowledged receipt and block through kill -9, and leaves no pr
     child.kill('SIGKILL');
     await closed;
     expect(processes.length).toBeGreaterThan(1);
-    await expect.poll(() => processes.filter(isAlive)).toEqual([]);
+    await expect.poll(() => stillRunning(processes)).toEqual([]);
   }
 
   await withChain(dataDir, async (_, rpc) => {

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
 export interface Call {
@@ -20,17 +21,17 @@ export const isBroadcast = ({ methods }: Call) =>
 export async function startFaultProxy(target: string) {
   const server = createServer(async (request, response) => {
     const body = await text(request).catch(() => '');
-    const path = request.url;
+    const path = request.url ?? '/';
     const forward = async (): Promise<Answer> => {
       const { authorization } = request.headers;
       const reply = await fetch(new URL(path, target), {
-        method: request.method,
+        method: request.method ?? 'GET',
         headers: { 'content-type': 'application/json', ...(authorization && { authorization }) },
-        body: body || undefined,
+        body: body || null,
       });
       return { status: reply.status, body: await reply.text() };
     };
-    const methods = [...body.matchAll(/"method":"(\w+)"/g)].map(([, method]) => method);
+    const methods = [...body.matchAll(/"method":"(\w+)"/g)].map(([, method = '']) => method);
     const answer = await Promise.resolve()
       .then(() => (proxy.fault ? proxy.fault({ path, methods, body }, forward) : forward()))
       .catch(() => 'hang-up' as const);
@@ -40,7 +41,7 @@ export async function startFaultProxy(target: string) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   const proxy = {
-    url: `http://127.0.0.1:${server.address().port}`,
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     fault: null as Fault | null,
     stop() {
       server.closeAllConnections();

@@ -54,13 +54,15 @@ describe.each([
 describe('a quote', () => {
   const evm = harnessOf('base');
 
-  it('takes at most two round trips once warm, for a wallet that holds nothing', async () => {
+  it('takes two round trips once its pools are known, and one for another amount', async () => {
     const user = await evm.wallet();
-    await evm.chain.quoteSwap(user.order('USDC', 'native', '5'));
+    await evm.chain.quoteSwap(user.order('native', 'USDC', '5'));
     let trips = 0;
     evm.proxy.fault = (_, forward) => ((trips += 1), forward());
     await evm.chain.quoteSwap(user.order('USDC', 'native', '100', { withSellBack: true }));
-    expect(trips).toBeLessThanOrEqual(2);
+    expect(trips).toBe(2);
+    await evm.chain.quoteSwap(user.order('USDC', 'native', '250', { withSellBack: true }));
+    expect(trips).toBe(3);
   });
 
   it('chooses the fee tier that pays most', async () => {
