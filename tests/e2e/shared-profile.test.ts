@@ -38,6 +38,8 @@ it('leads a newcomer from a friend’s link to the same buy, and shows how the t
     /In on this one\.[^]*Held when posting[^]*Bought AERO/,
   );
 
+  expect(await publicPage.locator('header').innerText()).toContain('Sandbox');
+
   const bens = await openPage(link);
   await bens.getByRole('link', { name: `Follow @${ada.handle}` }).click();
   await byId(bens, 'get-started').waitFor();

@@ -17,7 +17,7 @@ type Markup = ReturnType<typeof html>;
 
 const APP_SCHEME = 'cryptosocialtrading';
 
-function frame(title: string, head: Markup, body: Markup): Markup {
+function frame(title: string, head: Markup, body: Markup, isSandbox = false): Markup {
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -29,7 +29,9 @@ function frame(title: string, head: Markup, body: Markup): Markup {
         ${head} ${raw(`<style>${PAGE_STYLE}</style>`)}
       </head>
       <body>
-        <header><a class="brand" href="/">${PRODUCT_NAME}</a></header>
+        <header class="line">
+          <a class="brand" href="/">${PRODUCT_NAME}</a>${isSandbox && html`<span class="tag">Sandbox</span>`}
+        </header>
         <main>${body}</main>
         <footer>
           <small
@@ -80,9 +82,11 @@ export interface PublicProfile {
   readonly posts: readonly Post[];
   readonly buys: readonly FeedItem[];
   readonly now: Date;
+  /** Its prices and trades are play money. */
+  readonly isSandbox: boolean;
 }
 
-export function profilePage({ profile, posts, buys, now }: PublicProfile): Markup {
+export function profilePage({ profile, posts, buys, now, isSandbox }: PublicProfile): Markup {
   const title = `${profile.displayName} (@${profile.handle})`;
   const summary = summaryOf(profile);
   const avatar = profile.avatarUrl ?? `data:image/svg+xml;base64,${btoa(avatarSvg(profile.id, 112))}`;
@@ -127,7 +131,7 @@ export function profilePage({ profile, posts, buys, now }: PublicProfile): Marku
       html`<h2>Recent buys</h2>
         ${buys.map(recentBuy)}`
     }`;
-  return frame(`${title} · ${PRODUCT_NAME}`, head, body);
+  return frame(`${title} · ${PRODUCT_NAME}`, head, body, isSandbox);
 }
 
 /** The same page for an unknown, deleted or suspended account. */

@@ -56,7 +56,8 @@ export function sharePages(ctx: ServerContext): Hono {
       readItems('buysBy', { ...reader, limit: SHOWN.buys }),
     ]);
     const posts = takes.items.filter((item) => item.kind === 'post');
-    return c.html(profilePage({ profile, posts, buys: buys.items, now: ctx.now() }), 200, PAGE_HEADERS);
+    const shown = { profile, posts, buys: buys.items, now: ctx.now() };
+    return c.html(profilePage({ ...shown, isSandbox: ctx.config.sandboxUrl !== null }), 200, PAGE_HEADERS);
   });
 
   pages.get('/p/:id/preview.png', async (c) => {

@@ -144,14 +144,15 @@ const styles = StyleSheet.create({
   },
   figures: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     marginVertical: space.xxs,
     paddingVertical: space.xs,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.hairline,
   },
-  figure: { flexGrow: 1, flexBasis: 0, minWidth: 'auto', alignItems: 'center' },
+  figure: { flexGrow: 1, minWidth: '33%', alignItems: 'center', paddingHorizontal: space.xxs },
   ruled: { borderLeftWidth: StyleSheet.hairlineWidth, borderLeftColor: colors.hairline },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  actions: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: space.xs },
   loading: { alignItems: 'center' },
 });
