@@ -24,7 +24,7 @@ export function sandboxClient(url: string) {
     codeFor: (email: string) => newestCode({ baseUrl: url }, email),
     async token(network: string, symbol: string) {
       const { body } = await api.get(`/tokens?network=${network}`);
-      return body.items.find((token) => token.symbol === symbol);
+      return body.items.find((token: { symbol: string }) => token.symbol === symbol);
     },
     /** Signs a user up through the API, keeping their device's key. */
     async createUser(details: Partial<SignUpDetails> = {}) {

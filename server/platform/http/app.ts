@@ -29,7 +29,7 @@ function observe({ log, now }: ServerContext): MiddlewareHandler {
       headers.set('X-Frame-Options', 'DENY');
       if (!headers.has('Referrer-Policy')) headers.set('Referrer-Policy', 'same-origin');
       if (!headers.has('Cache-Control')) headers.set('Cache-Control', 'no-store');
-      const ms = Math.round(performance.now() - started);
+      const ms = Number((performance.now() - started).toFixed(2));
       log.info({ method: c.req.method, route: routePath(c), status, ms }, 'request');
     });
   };
