@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const PAGE_COLOR = '#07060B';
+const ACCENT_COLOR = '#8B5CF6';
 const appId = process.env.APP_ID ?? 'com.example.cryptosocialtrading';
 
 /** Shared profile links open in the app only from an https server, which publishes the association files. */
@@ -15,6 +17,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: PAGE_COLOR,
+  icon: './assets/icon.png',
   ios: {
     bundleIdentifier: appId,
     supportsTablet: false,
@@ -23,10 +26,18 @@ const config: ExpoConfig = {
   android: {
     package: appId,
     allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: PAGE_COLOR,
+    },
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      // Notifications are local and shown at once, so none is pushed or kept for after a restart.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
     intentFilters: linkHost
       ? [
@@ -39,12 +50,14 @@ const config: ExpoConfig = {
         ]
       : [],
   },
-  web: { output: 'single', themeColor: PAGE_COLOR },
+  web: { output: 'single', themeColor: PAGE_COLOR, favicon: './assets/favicon.png' },
   plugins: [
     'expo-router',
     'expo-font',
     'expo-localization',
     'expo-web-browser',
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: PAGE_COLOR }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
     ['expo-secure-store', { configureAndroidBackup: false }],
     ['expo-local-authentication', { faceIDPermission: 'Face ID confirms that it is you who signs a trade.' }],
     [
@@ -58,4 +71,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** expo-notifications asks for the push entitlement, which local notifications do not need. */
+export default withEntitlementsPlist(config, (mod) => {
+  delete mod.modResults['aps-environment'];
+  return mod;
+});

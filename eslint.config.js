@@ -56,6 +56,19 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
+  {
+    files: ['{app,src,core}/**/*.{ts,tsx}'],
+    ignores: ['**/*.web.*'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['Buffer', 'Intl', 'crypto', 'localStorage'].map((name) => ({
+          name,
+          message: 'A phone lacks all or part of this: see docs/phones.md.',
+        })),
+      ],
+    },
+  },
   forbid(['app/**/*.tsx'], ...OUTSIDE_APP),
   forbid(['src/**/*.{ts,tsx}'], ...OUTSIDE_APP, FEATURE_INTERNALS, CHAIN_FAMILIES),
   forbid(

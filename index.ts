@@ -1,2 +1,3 @@
+import '@/integrations/message-event';
 import '@/integrations/random-source';
 import 'expo-router/entry';

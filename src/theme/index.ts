@@ -85,3 +85,4 @@ export const springs = {
 
 export type ColorName = keyof typeof colors;
 export type TextVariant = keyof typeof textStyles;
+export { MARK } from './mark';

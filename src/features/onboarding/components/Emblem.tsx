@@ -1,11 +1,8 @@
 import { type ReactNode, useId } from 'react';
 import Svg, { Circle, Defs, G, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
 
-import { colors, ramps } from '@/theme';
+import { colors, MARK, ramps } from '@/theme';
 
-/** A coin with one square corner, which makes it a speech bubble. Centred on the origin. */
-const BUBBLE = 'M-50 0A50 50 0 1 1 0 50H-42Q-50 50-50 42Z';
-const ARROW = 'M-21 0H21M5-16L21 0L5 16';
 const ARROW_STROKE = {
   fill: 'none',
   strokeWidth: 9,
@@ -41,14 +38,14 @@ export function Emblem({ size }: { readonly size: number }): ReactNode {
         <Circle cx={-78} cy={78} r={4.5} />
         <Circle cx={-36} cy={104} r={2.5} />
       </G>
-      <G transform="translate(-27 -29)">
-        <Path d={BUBBLE} fill={`url(#${id}back)`} stroke={colors.lavender} strokeOpacity={0.55} />
-        <Path d={ARROW} stroke={colors.text} {...ARROW_STROKE} />
+      <G transform={MARK.back}>
+        <Path d={MARK.bubble} fill={`url(#${id}back)`} stroke={colors.lavender} strokeOpacity={0.55} />
+        <Path d={MARK.arrow} stroke={colors.text} {...ARROW_STROKE} />
       </G>
-      <G transform="translate(27 27) scale(-0.92 0.92)">
-        <Path d={BUBBLE} fill={ramps.welcome[1]} opacity={0.35} transform="translate(3 -3)" />
-        <Path d={BUBBLE} fill={`url(#${id}front)`} />
-        <Path d={ARROW} stroke={ramps.violet[1]} {...ARROW_STROKE} />
+      <G transform={MARK.front}>
+        <Path d={MARK.bubble} fill={ramps.welcome[1]} opacity={0.35} transform="translate(3 -3)" />
+        <Path d={MARK.bubble} fill={`url(#${id}front)`} />
+        <Path d={MARK.arrow} stroke={ramps.violet[1]} {...ARROW_STROKE} />
       </G>
     </Svg>
   );
