@@ -86,3 +86,16 @@ it('leads a newcomer from a friend’s link to the same buy, and shows how the t
   expect(shown).toContain('Position not shared');
   expect(shown).not.toMatch(/Bought|when posting/);
 }, 240_000);
+
+it('opens a shared link in the app as a phone does, and lands on the profile after sign-up', async () => {
+  const friend = await sandbox.createUser();
+  const page = await openPage('/sandbox');
+  // A phone hands the link to the app and never asks the server for its page.
+  await page.route('**/p/*', async (route) =>
+    route.fulfill({ response: await route.fetch({ url: sandbox.url }) }),
+  );
+  await page.goto(`/p/${friend.id}`);
+  await signUpAs(page, uniqueHandle());
+  await expect.poll(() => byId(page, 'profile-handle').textContent()).toBe(`@${friend.handle}`);
+  expect(await byId(page, 'follow').isEnabled()).toBe(true);
+});
