@@ -12,6 +12,8 @@ import { settleTrade, timeOutTrade } from './trades/settle-trade';
 const IDLE_MS = 1_000;
 /** A trade is looked at on each new block, and this often without one. A timed-out trade, only this often. */
 const RECHECK_MS = 1_500;
+/** A withdrawal can stay stuck for days, and past this age it is looked at rarely. */
+const LONG_STUCK = { afterMs: 3_600_000, recheckMs: 60_000 } as const;
 
 interface Look {
   readonly height: bigint;
@@ -37,7 +39,7 @@ export function startSettler(ctx: ServerContext, networkId: NetworkId): void {
     await Promise.all(
       watched.map(async (trade) => {
         const last = previous.get(trade.id);
-        if (last && !isDue(trade, last, current)) return void looks.set(trade.id, last);
+        if (last && !isDue(trade, last, current, ctx.now())) return void looks.set(trade.id, last);
         looks.set(trade.id, current);
         await follow(ctx, trade).catch((err: unknown) =>
           ctx.log.warn({ err, tradeId: trade.id }, 'trade could not be followed'),
@@ -65,10 +67,11 @@ export async function sendSubmission(ctx: ServerContext, trade: TradeRow): Promi
     .catch((err: unknown) => ctx.log.warn({ err, tradeId: trade.id }, 'broadcast failed'));
 }
 
-function isDue(trade: TradeRow, last: Look, current: Look): boolean {
-  return (
-    current.at - last.at >= RECHECK_MS || (trade.status === 'submitted' && current.height !== last.height)
-  );
+function isDue(trade: TradeRow, last: Look, current: Look, now: Date): boolean {
+  const waited = current.at - last.at;
+  if (trade.status === 'submitted') return waited >= RECHECK_MS || current.height !== last.height;
+  const isLongStuck = now.getTime() - trade.createdAt.getTime() > LONG_STUCK.afterMs;
+  return waited >= (isLongStuck ? LONG_STUCK.recheckMs : RECHECK_MS);
 }
 
 /** A node that cannot answer changes nothing: only the chain's own word fails a trade. */

@@ -1,4 +1,4 @@
-import { createPublicClient, erc20Abi, http } from 'viem';
+import { createPublicClient, erc20Abi, http, type Address } from 'viem';
 
 import { NETWORKS } from '@core/networks';
 import type { LocalChain } from '@sandbox/local-chain';
@@ -6,7 +6,7 @@ import type { LocalChain } from '@sandbox/local-chain';
 /** Reads a chain with plain JSON-RPC and none of the server's code, to check the server against. */
 export function chainReader(chain: Pick<LocalChain, 'networkId' | 'rpcUrl'>) {
   const client = createPublicClient({ transport: http(chain.rpcUrl, { retryCount: 0, timeout: 60_000 }) });
-  const rpc = (method: string, ...params: unknown[]): Promise<any> => client.request({ method, params });
+  const rpc = (method: string, ...params: unknown[]): Promise<any> => client.request({ method, params } as never);
   const isSolana = NETWORKS[chain.networkId].chainFamily === 'solana';
 
   return {
@@ -14,12 +14,12 @@ export function chainReader(chain: Pick<LocalChain, 'networkId' | 'rpcUrl'>) {
     async balance(owner: string, contract: string): Promise<bigint> {
       if (!isSolana) {
         return contract === 'native'
-          ? client.getBalance({ address: owner })
+          ? client.getBalance({ address: owner as Address })
           : client.readContract({
-              address: contract,
+              address: contract as Address,
               abi: erc20Abi,
               functionName: 'balanceOf',
-              args: [owner],
+              args: [owner as Address],
             });
       }
       if (contract === 'native') return BigInt((await rpc('getBalance', owner)).value);
@@ -30,7 +30,7 @@ export function chainReader(chain: Pick<LocalChain, 'networkId' | 'rpcUrl'>) {
         { encoding: 'base64' },
       );
       return value.reduce(
-        (sum, { account }) => sum + Buffer.from(account.data[0], 'base64').readBigUInt64LE(64),
+        (sum: bigint, { account }: any) => sum + Buffer.from(account.data[0], 'base64').readBigUInt64LE(64),
         0n,
       );
     },

@@ -66,7 +66,10 @@ async function startProvider(folder: string, now?: () => Date) {
   return { ...provider, credential: CREDENTIAL, proxy: await startFaultProxy(provider.url) };
 }
 
-async function startWorld(networkIds: readonly NetworkId[], config: Partial<Config>, hasSponsor: boolean) {
+async function startWorld(
+  networkIds: readonly NetworkId[],
+  { config = {}, hasSponsor = true, runJobs = true },
+) {
   const folder = await mkdtemp(join(tmpdir(), 'trading-'));
   const started = await Promise.all(networkIds.map((id) => startNetwork(id, folder)));
   const networks = Object.fromEntries(started.map((network) => [network.chain.networkId, network]));
@@ -82,7 +85,7 @@ async function startWorld(networkIds: readonly NetworkId[], config: Partial<Conf
     Object.assign(settings[chain.networkId], { rpcUrl: proxy.url, feeAddress: chain.feeAddress, sponsorKey });
   }
   server = await startTestServer({
-    runJobs: true,
+    runJobs,
     tokens: createTokenDirectory(
       started.flatMap(({ chain }) => chain.tokens),
       now,
@@ -147,12 +150,9 @@ export type World = Awaited<ReturnType<typeof startWorld>>;
 export type Trading = Awaited<ReturnType<World['user']>>;
 
 /** The server, the provider and local chains for one test file. Faults and the clock reset after each test. */
-export function worldOf(
-  networkIds: readonly NetworkId[] = NETWORK_IDS,
-  { config = {}, hasSponsor = true } = {},
-) {
+export function worldOf(networkIds: readonly NetworkId[] = NETWORK_IDS, options = {}) {
   const world = {} as World;
-  beforeAll(async () => void Object.assign(world, await startWorld(networkIds, config, hasSponsor)));
+  beforeAll(async () => void Object.assign(world, await startWorld(networkIds, options)));
   afterEach(async () => {
     for (const { proxy } of [world.provider, ...Object.values(world.networks)]) proxy.fault = null;
     await world.travel(0);
