@@ -1,7 +1,8 @@
 // Draws the pictures in assets/ from the theme: npx tsx scripts/draw-icons.ts
 import sharp from 'sharp';
 
-import { colors, MARK, ramps } from '../src/theme';
+import { colors, ramps } from '../src/theme/colors';
+import { MARK } from '../src/theme/mark';
 
 const arrow = (color: string): string =>
   `<path d="${MARK.arrow}" fill="none" stroke="${color}" stroke-width="9" stroke-linecap="round" stroke-linejoin="round"/>`;

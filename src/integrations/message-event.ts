@@ -8,4 +8,4 @@ class PlainMessageEvent extends Event {
   }
 }
 
-globalThis.MessageEvent ??= PlainMessageEvent as typeof MessageEvent;
+if (typeof MessageEvent === 'undefined') Object.assign(globalThis, { MessageEvent: PlainMessageEvent });

@@ -1,0 +1,45 @@
+export const colors = {
+  page: '#07060B',
+  profilePage: '#0C0916',
+  surface: '#101116',
+  raised: '#171820',
+  group: '#15121D',
+  hairline: '#292A35',
+  line: '#3A3B48',
+  text: '#FFFFFF',
+  secondary: '#BDB8CC',
+  muted: '#8B8798',
+  violet: '#8B5CF6',
+  /** The violet to put white text on: 5.7:1. */
+  violetFill: '#7C3AED',
+  lavender: '#C4B5FD',
+  gain: '#4ADE80',
+  loss: '#EF6262',
+  caution: '#F5C26B',
+  violetTint: 'rgba(75, 47, 168, 0.34)',
+  gainTint: 'rgba(74, 222, 128, 0.12)',
+  lossTint: 'rgba(239, 98, 98, 0.12)',
+  cautionTint: 'rgba(245, 194, 107, 0.12)',
+  pressed: 'rgba(255, 255, 255, 0.06)',
+  glass: 'rgba(12, 10, 20, 0.55)',
+  glassRim: 'rgba(196, 181, 253, 0.14)',
+  /** The near-white card of sign-in, and what is drawn on it. */
+  card: '#FAF8FD',
+  cardField: '#FFFFFF',
+  cardLine: '#8E879E',
+  ink: '#16121F',
+  inkMuted: '#5D566E',
+  inkError: '#B42323',
+} as const;
+
+/** Each runs from top to bottom. */
+export const ramps = {
+  violet: ['#7C3AED', '#6324CF'],
+  green: ['#5CE79B', '#22B96C'],
+  red: ['#D23434', '#A82020'],
+  neutral: ['#191A22', '#0E0F14'],
+  wash: ['#3E2C86', '#261B56', '#120D28', colors.page],
+  banner: ['#3E2C86', '#191138'],
+  welcome: ['#000000', '#29175C', '#5935B5', '#F5EFFA'],
+  fadeToPage: ['rgba(7, 6, 11, 0)', 'rgba(7, 6, 11, 0.92)'],
+} as const;
