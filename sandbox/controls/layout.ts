@@ -12,7 +12,7 @@ const STYLE = `
   p, dt { color: #BDB8CC; margin: 4px 0; }
   a { color: #C4B5FD; }
   nav { display: flex; flex-wrap: wrap; gap: 0 20px; }
-  nav a { padding: 12px 0; }
+  nav a { min-width: 44px; padding: 12px 0; }
   section { margin-top: 20px; padding-top: 20px; border-top: 1px solid #292A35; }
   label { display: block; margin-top: 12px; font-weight: 600; font-size: 14px; }
   input, select, button { width: 100%; min-height: 48px; margin-top: 4px; padding: 0 14px; font: inherit; font-size: 16px; font-weight: 400; color: inherit; background: #101116; border: 1px solid #3A3B48; border-radius: 14px; }
@@ -46,8 +46,8 @@ export function layout(title: string, content: Markup): Markup {
           <h1>${title}</h1>
           <p>These chains run on this computer, and all their money is play money.</p>
           <nav>
-            <a href="/">Open the app</a>
-            <a href="/sandbox">Sandbox controls</a>
+            <a href="/">App</a>
+            <a href="/sandbox">Controls</a>
             <a href="/staff">Moderator console</a>
           </nav>
         </header>
