@@ -125,8 +125,7 @@ test("leaves nothing in any table but the staff's copy, and an empty row for rep
     expect.arrayContaining(['avatars', 'blocks', 'channels', 'feed_items', 'follows', 'messages', 'votes']),
   );
   expect(await tablesHolding(MARK, addresses.evm, addresses.solana)).toEqual(['reports']);
-  // A rate limit's counter is keyed by the id until it expires.
-  expect((await tablesHolding(id)).filter((table) => table !== 'rate_limits')).toEqual(['reports', 'users']);
+  expect(await tablesHolding(id)).toEqual(['reports', 'users']);
   const { html } = await (await signInStaff(server)).call('');
   for (const kept of [`${MARK} secret`, `${MARK} bio`, 'data:image/jpeg', 'is deleted'])
     expect(html).toContain(kept);
