@@ -1,1 +1,4 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = (api) => ({
+  presets: ['babel-preset-expo'],
+  plugins: api.env('test') ? [] : ['./scripts/viem-imports.cjs'],
+});

@@ -1,10 +1,14 @@
 const { createHash } = require('node:crypto');
+const { readFileSync } = require('node:fs');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// These values are inlined into cached modules, so a change must start a new cache.
+// These shape the cached modules without Metro knowing, so a change must start a new cache.
 const inlined = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
-config.cacheVersion = createHash('sha256').update(JSON.stringify(inlined.sort())).digest('hex');
+const babelPlugin = readFileSync(require.resolve('./scripts/viem-imports.cjs'), 'utf8');
+config.cacheVersion = createHash('sha256')
+  .update(JSON.stringify([inlined.sort(), babelPlugin]))
+  .digest('hex');
 
 module.exports = config;

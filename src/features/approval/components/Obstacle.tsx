@@ -95,6 +95,8 @@ export function Obstacle({
       case 'input':
         return paysUsdc && held === 0n ? noUsdc : null;
       case 'failed': {
+        // The form shows this one beside its address field.
+        if (hasCode(live.error, 'bad_destination')) return null;
         const retry = { label: 'Try again', onPress: live.refresh };
         return {
           message: messageOf(live.error),

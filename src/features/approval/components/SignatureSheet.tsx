@@ -53,7 +53,7 @@ function Outline({ checked: { quote, decoded } }: { readonly checked: Checked })
           <View key={index}>
             <DetailRow label={label} value={value} />
             {note ? (
-              <Text variant="caption" color="secondary" align="right">
+              <Text variant="caption" color="secondary" align="right" style={styles.note}>
                 {note}
               </Text>
             ) : null}
@@ -114,5 +114,6 @@ const styles = StyleSheet.create({
   side: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   decoded: { padding: space.sm, borderRadius: radius.md, backgroundColor: colors.raised },
   verdict: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingBottom: space.xxs },
+  note: { marginTop: -space.xxs, marginBottom: space.xs },
   answers: { flexDirection: 'row', gap: space.sm },
 });

@@ -11,12 +11,13 @@ import {
   QuoteFigure,
   useApproval,
 } from '@/features/approval';
-import { useFiat } from '@/features/wallet';
+import { UNAVAILABLE, useFiat } from '@/features/wallet';
 import { messageOf } from '@/integrations/api-failure';
 import { useSandbox } from '@/integrations/server-config';
 
 import type { Draft } from '../draft';
 import { useSwapForm, type SwapForm } from '../hooks/swap-form';
+import { totalAsShown } from '../total-cost';
 import { PairPanels } from './PairPanels';
 import { QuoteDetails } from './QuoteDetails';
 
@@ -67,7 +68,12 @@ export function SwapPage({ initial }: { readonly initial: Draft }): ReactNode {
                 label="Total cost"
                 testID="quote-total"
                 live={live}
-                read={({ totalCostUsd }) => ({ value: fiat.value(totalCostUsd) })}
+                read={({ appFeeUsd, networkCostUsd }) => ({
+                  value:
+                    appFeeUsd && networkCostUsd
+                      ? totalAsShown([appFeeUsd, networkCostUsd].map(fiat.convert), fiat.currency)
+                      : UNAVAILABLE,
+                })}
               />
             }
           />

@@ -26,6 +26,7 @@ import {
 } from '@/features/approval';
 import { useToken } from '@/features/tokens';
 import { useFiat } from '@/features/wallet';
+import { hasCode, messageOf } from '@/integrations/api-failure';
 
 import { UsdcTotal, WholeDestination } from '../components/withdrawal-rows';
 import { useWithdrawForm, type WithdrawDraft, type WithdrawForm } from '../hooks/withdraw-form';
@@ -51,6 +52,8 @@ function WithdrawPage({ initial }: { readonly initial: WithdrawDraft }): ReactNo
   });
   const { live } = approval;
   const { quote } = live;
+  // Only the server knows every token contract, router and program.
+  const refusal = hasCode(live.error, 'bad_destination') ? messageOf(live.error) : null;
 
   return (
     <Page
@@ -76,7 +79,7 @@ function WithdrawPage({ initial }: { readonly initial: WithdrawDraft }): ReactNo
         autoCorrect={false}
         spellCheck={false}
         value={destinationText}
-        error={form.destinationError}
+        error={form.destinationError ?? refusal}
         hint={form.destination ? null : `The wallet or exchange must accept USDC on ${network.name}.`}
         trailing={
           destinationText === '' && (
@@ -85,7 +88,7 @@ function WithdrawPage({ initial }: { readonly initial: WithdrawDraft }): ReactNo
         }
         onChangeText={form.typeDestination}
       />
-      {form.destination && <WholeDestination networkId={networkId} address={form.destination} />}
+      {form.destination && !refusal && <WholeDestination networkId={networkId} address={form.destination} />}
       <AmountPanel
         label="You send"
         token={usdc}
