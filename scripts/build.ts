@@ -25,6 +25,7 @@ const PARTS = {
       'app.config.ts',
       'babel.config.js',
       'metro.config.js',
+      'scripts/viem-imports.cjs',
     ],
     output: 'dist/web/index.html',
     progress: 'Building the web app, which takes about a minute the first time…',
