@@ -30,7 +30,10 @@ function Routes(): ReactNode {
     <StatusStrips>
       <Stack
         screenOptions={{ headerShown: false }}
-        screenLayout={({ route, children }) => <Gate route={route.name}>{children}</Gate>}
+        // The tabs gate their own screens: a navigator that mounts late forgets which tab the link named.
+        screenLayout={({ route, children }) =>
+          route.name === '(tabs)' ? children : <Gate route={route.name}>{children}</Gate>
+        }
       />
       <Usher />
       {standing === 'member' && <MemberServices />}

@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
-import { Boundary, Button, Empty, InTabs, Page } from '@/components';
+import { Button, Empty, InTabs, Page } from '@/components';
 import { useMe } from '@/features/account';
 import { useUnreadCount } from '@/features/chat';
 
+import { Gate, useStanding } from './guard';
 import { TabCapsule } from './TabCapsule';
 
 function Bar({ state, navigation }: BottomTabBarProps): ReactNode {
@@ -39,14 +40,15 @@ function Suspended(): ReactNode {
 
 export function TabsLayout(): ReactNode {
   const isSuspended = useMe().data?.status === 'suspended';
+  const isMember = useStanding() === 'member';
   if (isSuspended) return <Suspended />;
   return (
     <InTabs value>
       <Tabs
         backBehavior="history"
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <Boundary>{children}</Boundary>}
-        tabBar={(props) => <Bar {...props} />}
+        screenLayout={({ route, children }) => <Gate route={route.name}>{children}</Gate>}
+        tabBar={(props) => isMember && <Bar {...props} />}
       />
     </InTabs>
   );
