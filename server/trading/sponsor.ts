@@ -35,13 +35,14 @@ function unavailable(networkId: NetworkId, why: string): ApiError {
   return new ApiError(409, 'sponsor_unavailable', message);
 }
 
-/** Prices an advance of the native token in USDC, if the sponsor may make it. */
+/** Prices an advance of the native token in USDC, if the sponsor may make it. Null when none is needed. */
 export async function offerSponsorship(
   ctx: ServerContext,
   owner: string,
   networkId: NetworkId,
-  nativeOutlay: bigint,
-): Promise<Sponsorship> {
+  nativeOutlay: bigint | null,
+): Promise<Sponsorship | null> {
+  if (nativeOutlay === null) return null;
   const sponsor = ctx.chains[networkId].sponsorAddress;
   const usd = nativeWorth(ctx, networkId, nativeOutlay);
   if (sponsor === null || usd === null) throw unavailable(networkId, 'Gas cannot be advanced right now.');

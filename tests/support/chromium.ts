@@ -14,9 +14,9 @@ const MAC_APPS = ['Google Chrome', 'Chromium'].map(
 
 /** Ubuntu has a `chromium-browser` that only says how to install one, so each is tried. */
 function find() {
-  const onPath = (process.env.PATH ?? '').split(delimiter).flatMap((folder) =>
-    NAMES.map((name) => join(folder, name)),
-  );
+  const onPath = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((folder) => NAMES.map((name) => join(folder, name)));
   return [process.env.CHROME_PATH, ...onPath, ...MAC_APPS, chromium.executablePath()].find(
     (path) => path && existsSync(path) && spawnSync(path, ['--version']).status === 0,
   );

@@ -58,7 +58,9 @@ export const feedItems = pgTable(
     return [
       // Always true, so only a query that says it can use this index. Otherwise the planner would look
       // for a quiet token's posts by walking through everyone's.
-      uniqueIndex().on(table.seq).where(sql`${table.seq} > 0`),
+      uniqueIndex()
+        .on(table.seq)
+        .where(sql`${table.seq} > 0`),
       index().on(table.authorId, table.seq, table.kind),
       index().on(table.tokenId, table.seq).where(aboutToken),
       index().on(table.tokenId, table.stance, table.seq).where(aboutToken),

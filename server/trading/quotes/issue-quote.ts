@@ -32,6 +32,16 @@ export function repaymentFor(sponsorship: Sponsorship | null): bigint {
   return sponsorship ? sponsorship.outlay + sponsorship.debt : 0n;
 }
 
+/** A withdrawal, or the undoing of one: USDC goes out as it is, with no app fee. */
+export function issueTransferQuote(
+  ctx: ServerContext,
+  usdc: ListedToken,
+  amount: bigint,
+  draft: Omit<QuoteDraft, 'from' | 'to' | 'amountIn' | 'expectedOut' | 'fee'>,
+): Promise<Quote> {
+  return issueQuote(ctx, { ...draft, from: usdc, to: usdc, amountIn: amount, expectedOut: amount, fee: 0n });
+}
+
 /** Adds the costs that every kind of quote shows, and stores exactly what the user will see. */
 export async function issueQuote(ctx: ServerContext, draft: QuoteDraft): Promise<Quote> {
   const { state, from, to, amountIn, expectedOut, pricing, sponsorship, details } = draft;

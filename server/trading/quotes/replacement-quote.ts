@@ -11,7 +11,7 @@ import { askChain } from '../ask-chain';
 import { offerSponsorship } from '../sponsor';
 import { requireTrade } from '../trades/read-trades';
 import { readWalletState, seriesOf, type WalletState } from '../wallet-state';
-import { issueQuote } from './issue-quote';
+import { issueTransferQuote } from './issue-quote';
 
 /** Quotes a stuck withdrawal again, or its undoing, at the same nonce, so that only one can ever land. */
 export async function quoteReplacement(
@@ -43,16 +43,11 @@ export async function quoteReplacement(
   const { sponsorOutlay } = pricing;
   const usdc = ctx.tokens.require(usdcIdOf(networkId), 'networkId');
   const amount = action === 'retry' ? first.amountIn : 0n;
-  return issueQuote(ctx, {
+  return issueTransferQuote(ctx, usdc, amount, {
     purpose: action === 'retry' ? 'withdraw' : 'cancel',
     state,
-    from: usdc,
-    to: usdc,
-    amountIn: amount,
-    expectedOut: amount,
-    fee: 0n,
     pricing,
-    sponsorship: sponsorOutlay === null ? null : await offerSponsorship(ctx, owner, networkId, sponsorOutlay),
+    sponsorship: await offerSponsorship(ctx, owner, networkId, sponsorOutlay),
     details: { replacesTradeId, destination: action === 'retry' ? first.quote.destination : null },
   });
 }

@@ -51,8 +51,7 @@ export async function quoteSwap(ctx: ServerContext, user: UserRow, request: Requ
     expectedOut,
     fee,
     pricing,
-    sponsorship:
-      sponsorOutlay === null ? null : await offerSponsorship(ctx, owner, from.networkId, sponsorOutlay),
+    sponsorship: await offerSponsorship(ctx, owner, from.networkId, sponsorOutlay),
     details: {
       slippageBps,
       minOut: toDecimal(minOut, to.decimals),

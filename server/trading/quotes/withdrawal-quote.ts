@@ -9,7 +9,7 @@ import { askChain } from '../ask-chain';
 import { offerSponsorship } from '../sponsor';
 import { readWalletState } from '../wallet-state';
 import { requireAmount } from './amount-field';
-import { issueQuote, repaymentFor } from './issue-quote';
+import { issueTransferQuote, repaymentFor } from './issue-quote';
 
 /** Open in every region and to suspended users, so that funds can always be reached. */
 export async function quoteWithdrawal(
@@ -28,21 +28,15 @@ export async function quoteWithdrawal(
     chain.quoteWithdrawal({ owner, destination, amount: asked ?? 1n, abandoned: state.abandoned }),
   );
   const { sponsorOutlay, caution } = pricing;
-  const sponsorship =
-    sponsorOutlay === null ? null : await offerSponsorship(ctx, owner, networkId, sponsorOutlay);
+  const sponsorship = await offerSponsorship(ctx, owner, networkId, sponsorOutlay);
   const amount = asked ?? pricing.balances.from - repaymentFor(sponsorship);
   if (amount <= 0n) {
     const why = pricing.balances.from > 0n ? 'The network cost would take all your' : 'You have no';
     throw new ApiError(422, 'amount_too_small', `${why} USDC on ${NETWORKS[networkId].name}.`);
   }
-  return issueQuote(ctx, {
+  return issueTransferQuote(ctx, usdc, amount, {
     purpose: 'withdraw',
     state,
-    from: usdc,
-    to: usdc,
-    amountIn: amount,
-    expectedOut: amount,
-    fee: 0n,
     pricing,
     sponsorship,
     details: { destination, caution },
