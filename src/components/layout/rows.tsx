@@ -113,6 +113,7 @@ const styles = StyleSheet.create({
   divider: { height: StyleSheet.hairlineWidth, backgroundColor: colors.hairline },
   detail: {
     flexDirection: 'row',
+    alignContent: 'center',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.sm,

@@ -60,7 +60,7 @@ export function AmountPanel({
         {token && <Balance token={token} />}
       </View>
       <View style={styles.figure}>{children}</View>
-      <View style={[styles.line, styles.foot]}>
+      <View style={[styles.line, styles.foot, shortcuts ? styles.roomy : null]}>
         <Text variant="detail" color="muted">
           {worth}
         </Text>
@@ -154,6 +154,8 @@ const styles = StyleSheet.create({
   },
   figure: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: 58 },
   foot: { minHeight: 24 },
+  // Keeps the shortcuts clear of the flip button, which straddles the panel's lower edge.
+  roomy: { marginBottom: space.xs },
   error: { paddingVertical: space.xxs },
   input: { flex: 1, minWidth: 0, height: 54, padding: 0, color: colors.text },
   shares: { flexDirection: 'row', gap: 6, marginVertical: -space.xxs },

@@ -1,8 +1,10 @@
 import type { Quote } from '@core/api/quotes';
 import { formatBps } from '@core/format';
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { TickBox } from '@/components';
+import { Divider, TickBox, useKeyboardOpen } from '@/components';
+import { space } from '@/theme';
 
 import type { Approval } from '../hooks/approval';
 import { needsConsent } from '../slide-state';
@@ -23,20 +25,27 @@ const consentLabel = (quote: Quote): string =>
 export function ApprovalFooter({ approval, total, ...remedies }: Props): ReactNode {
   const { slide, signing, live } = approval;
   const { step } = signing.state;
+  const maxHeight = useWindowDimensions().height * (useKeyboardOpen() ? 0.18 : 0.3);
   const isBusy = step !== 'idle';
   const idleLabel = slide.kind === 'ready' ? 'Slide to approve' : slide.label;
   return (
     <>
-      {!isBusy && <Obstacle approval={approval} {...remedies} />}
-      {live.quote && needsConsent(live.quote) && !live.quote.shortfall && (
-        <TickBox
-          label={consentLabel(live.quote)}
-          testID="consent"
-          value={approval.hasConsented}
-          onChange={approval.setConsented}
-        />
-      )}
-      {total}
+      <View style={styles.summary}>
+        <Divider />
+        {/* With large text or the keyboard up, this scrolls rather than push the slide off the screen. */}
+        <ScrollView keyboardShouldPersistTaps="handled" style={[styles.reasons, { maxHeight }]}>
+          {!isBusy && <Obstacle approval={approval} {...remedies} />}
+          {live.quote && needsConsent(live.quote) && !live.quote.shortfall && (
+            <TickBox
+              label={consentLabel(live.quote)}
+              testID="consent"
+              value={approval.hasConsented}
+              onChange={approval.setConsented}
+            />
+          )}
+        </ScrollView>
+        {total}
+      </View>
       <Slide
         subject={slide.kind === 'ready' ? slide.quote.id : null}
         label={isBusy ? (step === 'preparing' ? 'Preparing…' : 'Approved') : idleLabel}
@@ -47,3 +56,8 @@ export function ApprovalFooter({ approval, total, ...remedies }: Props): ReactNo
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { gap: space.xxs, marginTop: -space.xs },
+  reasons: { flexGrow: 0 },
+});

@@ -124,7 +124,7 @@ export function Obstacle({
             onPress: () => onGetGas(topUpAmount),
           };
         return {
-          message: `You need ${formatTokens(missing, nativeSymbol)} more on ${name} to cover the most that the network can charge.`,
+          message: `You need ${formatTokens(missing, nativeSymbol)} more for gas on ${name}.`,
           waysOut: [(fromTokenId === nativeIdOf(networkId) && max) || getGas || null, receiveGas],
         };
       }
@@ -161,5 +161,5 @@ export function Obstacle({
 
 const styles = StyleSheet.create({
   waysOut: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  wayOut: { flexGrow: 1 },
+  wayOut: { flexGrow: 1, paddingHorizontal: space.xs },
 });

@@ -114,6 +114,6 @@ const styles = StyleSheet.create({
   side: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   decoded: { padding: space.sm, borderRadius: radius.md, backgroundColor: colors.raised },
   verdict: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingBottom: space.xxs },
-  note: { marginTop: -space.xxs, marginBottom: space.xs },
+  note: { marginTop: -space.xxs, marginBottom: space.xxs },
   answers: { flexDirection: 'row', gap: space.sm },
 });

@@ -57,6 +57,7 @@ export function NextActions({ trade }: { readonly trade: Trade }): ReactNode {
           testID="cancel-trade"
           busy={cancel.isPending}
           onPress={() => cancel.mutate()}
+          style={styles.main}
         />
       )}
       {offers.map(({ href, ...offer }, index) => (
@@ -65,6 +66,7 @@ export function NextActions({ trade }: { readonly trade: Trade }): ReactNode {
           {...offer}
           variant={index === 0 ? 'primary' : 'outline'}
           onPress={() => router.replace(href)}
+          style={styles.main}
         />
       ))}
       {offers.length < 2 && (
@@ -73,10 +75,15 @@ export function NextActions({ trade }: { readonly trade: Trade }): ReactNode {
           variant={trade.status === 'confirmed' && offers.length === 0 ? 'primary' : 'outline'}
           testID="done"
           onPress={() => goBack('/trade')}
+          style={styles.aside}
         />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ actions: { gap: space.xs } });
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row-reverse', flexWrap: 'wrap', gap: space.xs },
+  main: { flexGrow: 3 },
+  aside: { flexGrow: 1 },
+});
