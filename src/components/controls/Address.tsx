@@ -31,7 +31,7 @@ export function Address({ address, label, whole, on, testID }: Props): ReactNode
 
   return (
     <Touch
-      aria-label={`${isCopied ? 'Copied' : 'Copy'} ${label} ${address}`}
+      aria-label={`${isCopied ? 'Copied' : 'Copy'} ${label} ${whole ? '' : `${shortAddress(address)}, in full `}${address}`}
       testID={testID}
       onPress={async () => setCopied(await copyText(address))}
       style={styles.row}

@@ -61,7 +61,7 @@ export function Chip({ label, leading, trailing, selected, style, ...props }: Ch
     <Touch {...props} style={[styles.chipTarget, props.disabled && styles.disabled, style]}>
       <View style={[styles.chip, selected && styles.chosenChip]}>
         {leading}
-        <Text variant="caption" color={selected ? 'lavender' : 'secondary'}>
+        <Text variant="caption" color={selected ? 'lavender' : 'secondary'} maxFontSizeMultiplier={1.5}>
           {label}
         </Text>
         {trailing}

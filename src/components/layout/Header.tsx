@@ -40,7 +40,12 @@ export function Header({ title, back, actions }: HeaderProps): ReactNode {
       )}
       <View style={styles.title}>
         {typeof title === 'string' ? (
-          <Text role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={1}>
+          <Text
+            role="heading"
+            variant={isTab ? 'title' : 'heading'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+          >
             {title}
           </Text>
         ) : (

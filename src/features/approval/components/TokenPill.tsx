@@ -20,7 +20,7 @@ export function TokenPill({ token, onPress, testID }: Props): ReactNode {
   const Frame = onPress ? Touch : View;
   const control = onPress && {
     onPress,
-    'aria-label': token ? `${token.symbol} on ${network}. Change token` : 'Choose a token',
+    'aria-label': token ? `${token.symbol} ${network}. Change token` : 'Choose a token',
   };
   return (
     <Frame {...control} testID={testID} style={styles.pill}>

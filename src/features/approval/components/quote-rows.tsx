@@ -10,7 +10,7 @@ import { DetailRow, Icon, Skeleton, Spinner, Text, Touch } from '@/components';
 import { useFiat } from '@/features/wallet';
 import { colors, sizes, space, type ColorName } from '@/theme';
 
-import { useSecondsLeft, type Deadline } from '../hooks/deadline';
+import { useSecondsLeft } from '../hooks/deadline';
 import type { LiveQuote } from '../hooks/live-quote';
 
 interface FigureProps {
@@ -65,8 +65,7 @@ export function NetworkCostRow({ live }: { readonly live: LiveQuote }): ReactNod
 
 const RING = { size: 30, radius: 13.5, length: 2 * Math.PI * 13.5 };
 
-function Countdown({ deadline }: { readonly deadline: Deadline }): ReactNode {
-  const seconds = useSecondsLeft(deadline);
+function Countdown({ seconds }: { readonly seconds: number }): ReactNode {
   const spent = 1 - (seconds * 1_000) / QUOTE_LIFETIME_MS;
   const circle = { cx: RING.size / 2, cy: RING.size / 2, r: RING.radius, fill: 'none', strokeWidth: 2.5 };
   return (
@@ -98,14 +97,17 @@ function Countdown({ deadline }: { readonly deadline: Deadline }): ReactNode {
 
 /** The seconds that the quote has left, as a ring. A tap asks for a new quote. */
 export function QuoteClock({ live }: { readonly live: LiveQuote }): ReactNode {
+  const deadline = live.phase === 'fresh' ? live.deadline : null;
+  const seconds = useSecondsLeft(deadline ?? (() => 0));
   if (live.phase === 'idle') return null;
   return (
-    <Touch aria-label="Refresh the quote" testID="quote-refresh" onPress={live.refresh} style={styles.clock}>
-      {live.phase === 'fresh' && live.deadline ? (
-        <Countdown deadline={live.deadline} />
-      ) : (
-        <Icon name="refresh" color="secondary" />
-      )}
+    <Touch
+      aria-label={`Refresh the quote${deadline ? `, ${seconds} seconds left` : ''}`}
+      testID="quote-refresh"
+      onPress={live.refresh}
+      style={styles.clock}
+    >
+      {deadline ? <Countdown seconds={seconds} /> : <Icon name="refresh" color="secondary" />}
     </Touch>
   );
 }

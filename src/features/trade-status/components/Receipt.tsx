@@ -75,7 +75,7 @@ export function Receipt({ trade }: { readonly trade: Trade }): ReactNode {
           value={
             <Touch
               role="link"
-              aria-label={`Open transaction ${txHash} in the explorer`}
+              aria-label={`Open transaction ${shortAddress(txHash)} in the explorer`}
               testID="trade-hash"
               onPress={() => openLink(explorerUrl)}
               style={styles.link}

@@ -27,7 +27,12 @@ export function Steps({ trade }: { readonly trade: Trade }): ReactNode {
         return (
           <View key={label} role="listitem" accessible aria-label={`${label}: ${state}`} style={styles.step}>
             <View style={[styles.bar, { backgroundColor: BARS[state] }]} />
-            <Text variant="caption" color={state === 'done' ? 'secondary' : 'muted'} align="center">
+            <Text
+              variant="caption"
+              color={state === 'done' ? 'secondary' : 'muted'}
+              align="center"
+              maxFontSizeMultiplier={1.3}
+            >
               {label}
             </Text>
           </View>

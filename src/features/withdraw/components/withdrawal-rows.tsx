@@ -33,14 +33,14 @@ export function UsdcTotal({ live }: { readonly live: LiveQuote }): ReactNode {
   return (
     <QuoteFigure
       strong
-      label="Leaves your wallet"
+      label="Total"
       testID="quote-total"
       live={live}
       read={({ amountIn, sponsorship, fromToken: { decimals } }) => {
         const total = fromDecimal(amountIn, decimals) + fromDecimal(sponsorship?.repayment ?? '0', decimals);
         return {
           value: formatTokens(toDecimal(total, decimals), 'USDC'),
-          note: sponsorship ? null : '+ network cost',
+          note: sponsorship ? null : '+ gas',
         };
       }}
     />
