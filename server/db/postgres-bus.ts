@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
@@ -66,16 +67,17 @@ export async function openPostgresBus(
   await listen();
   return {
     async publish(message) {
-      emitter.emit('message', message);
       const encoded = Buffer.from(message).toString('base64');
       const count = Math.ceil(encoded.length / PART_LENGTH);
       const payloads = Array.from(
         { length: count },
         (_, at) => `${self} ${count - 1 - at} ${encoded.slice(at * PART_LENGTH, (at + 1) * PART_LENGTH)}`,
       );
-      await db.execute(
-        sql`select pg_notify(${CHANNEL}, part) from unnest(${sql.param(payloads)}::text[]) part`,
-      );
+      // This process takes its turn once the statement is on its way, so that all deliver side by side.
+      await Promise.all([
+        db.execute(sql`select pg_notify(${CHANNEL}, part) from unnest(${sql.param(payloads)}::text[]) part`),
+        nextTurn().then(() => emitter.emit('message', message)),
+      ]);
     },
     subscribe(onMessage, onGap) {
       emitter.on('message', onMessage).on('gap', onGap);
