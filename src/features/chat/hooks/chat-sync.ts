@@ -1,4 +1,6 @@
-import { useServerEvent } from '@/integrations/socket';
+import { useEffect } from 'react';
+
+import { useServerEvent, useSocketReady } from '@/integrations/socket';
 
 import { addMessage, chatKeys, forget, markRemoved, refresh } from './chat-cache';
 
@@ -9,6 +11,12 @@ function rereadPlace(id: string): void {
 
 /** Keeps channels and conversations in step with the socket. Mounted once while signed in. */
 export function useChatSync(): void {
+  // A screen can read its history before the first connection is up, and miss what came in between.
+  const isConnected = useSocketReady();
+  useEffect(() => {
+    if (isConnected) refresh(chatKeys.all);
+  }, [isConnected]);
+
   useServerEvent('message.new', ({ message }) => {
     addMessage(message);
     if (message.kind === 'dm') refresh(chatKeys.inbox);

@@ -38,9 +38,11 @@ interface Draft {
 
 const draftOf = (text: string, tokenId: string | null): Draft => ({ text, tokenId, clientId: newRetryKey() });
 
+const draftKey = ({ kind, placeId }: Thread): string => `draft:${placeId}:${kind}`;
+
 /** A draft outlasts leaving the screen, until sign-out. It is never sent unless Send is pressed. */
-function useDraft({ kind, placeId }: Thread): [Draft, (change: (draft: Draft) => Draft) => void] {
-  const key = `draft:${placeId}:${kind}`;
+function useDraft(thread: Thread): [Draft, (change: (draft: Draft) => Draft) => void] {
+  const key = draftKey(thread);
   const [draft, setDraft] = useState(() => {
     const kept = userStore.getString(key);
     return kept ? (JSON.parse(kept) as Draft) : draftOf('', null);
@@ -75,6 +77,8 @@ export function useComposition(thread: Thread): Composition {
     },
     onSuccess: (message, sent) => {
       addMessage(message);
+      // The screen may have closed since Send was pressed, leaving the sent words as its draft.
+      if (userStore.getString(draftKey(thread))?.includes(sent.clientId)) userStore.remove(draftKey(thread));
       // Whatever was typed or attached while it was on its way stays.
       changeDraft(({ text, tokenId }) =>
         draftOf(

@@ -2,7 +2,7 @@ import type { Channel } from '@core/api/chat';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { Empty, IconTouch, Page, TabStrip, Text, useGutter, type Choice } from '@/components';
+import { Empty, IconTouch, Page, TabStrip, Text, useGutter, useKeyboardOpen, type Choice } from '@/components';
 
 import { ChannelAbout, ChannelSheet, JoinButton, membersOf, PinnedUpdate } from '../components/channel-parts';
 import { Composer } from '../components/Composer';
@@ -52,6 +52,7 @@ function MemberView({ channel }: { readonly channel: Channel }): ReactNode {
   const [kind, setKind] = useState<Stream>('chat');
   const [isAboutOpen, setAboutOpen] = useState(false);
   const gutter = useGutter();
+  const isTyping = useKeyboardOpen();
   const thread = { kind, placeId: channel.id };
   const history = useHistory(thread);
   const isOwner = channel.role === 'owner';
@@ -94,7 +95,7 @@ function MemberView({ channel }: { readonly channel: Channel }): ReactNode {
         onChange={setKind}
         style={{ paddingHorizontal: gutter }}
       />
-      {kind === 'chat' && <PinnedUpdate channelId={channel.id} onPress={() => setKind('update')} />}
+      {kind === 'chat' && !isTyping && <PinnedUpdate channelId={channel.id} onPress={() => setKind('update')} />}
       <MessageList key={kind} history={history} canDelete={isOwner} empty={<Empty {...EMPTY[kind]} />} />
       <ChannelSheet channel={channel} open={isAboutOpen} onClose={() => setAboutOpen(false)} />
     </Page>
