@@ -2,7 +2,16 @@ import type { Channel } from '@core/api/chat';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { Empty, IconTouch, Page, TabStrip, Text, useGutter, useKeyboardOpen, type Choice } from '@/components';
+import {
+  Empty,
+  IconTouch,
+  Page,
+  TabStrip,
+  Text,
+  useGutter,
+  useKeyboardOpen,
+  type Choice,
+} from '@/components';
 
 import { ChannelAbout, ChannelSheet, JoinButton, membersOf, PinnedUpdate } from '../components/channel-parts';
 import { Composer } from '../components/Composer';
@@ -95,7 +104,9 @@ function MemberView({ channel }: { readonly channel: Channel }): ReactNode {
         onChange={setKind}
         style={{ paddingHorizontal: gutter }}
       />
-      {kind === 'chat' && !isTyping && <PinnedUpdate channelId={channel.id} onPress={() => setKind('update')} />}
+      {kind === 'chat' && !isTyping && (
+        <PinnedUpdate channelId={channel.id} onPress={() => setKind('update')} />
+      )}
       <MessageList key={kind} history={history} canDelete={isOwner} empty={<Empty {...EMPTY[kind]} />} />
       <ChannelSheet channel={channel} open={isAboutOpen} onClose={() => setAboutOpen(false)} />
     </Page>
