@@ -21,12 +21,6 @@ import {
   tradeFor,
 } from './support/trading';
 
-jest.mock('expo-local-authentication', () => ({
-  SecurityLevel: { NONE: 0, SECRET: 1 },
-  getEnrolledLevelAsync: jest.fn(async () => 0),
-  authenticateAsync: jest.fn(),
-}));
-
 async function openSwap(answers = {}, trade = tradeFor(quoteFor({ amountIn: '100' }))) {
   const requests = serve({
     ...ACCOUNT,

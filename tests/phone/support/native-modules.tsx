@@ -21,6 +21,12 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0, SECRET: 1 },
+  getEnrolledLevelAsync: jest.fn(async () => 0),
+  authenticateAsync: jest.fn(),
+}));
+
 jest.mock('expo-secure-store', () => {
   const kept = new Map();
   return {

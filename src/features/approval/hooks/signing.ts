@@ -97,7 +97,7 @@ export function useSigning(onCreated: (tradeId: string) => void): Signing {
   async function sign(isUnprompted: boolean): Promise<void> {
     const asked = latest.current;
     if (asked.step !== 'asking') return;
-    const presence = await confirmPresence('Sign this transaction');
+    const presence = await confirmPresence('Sign this transaction').catch(toast.error);
     // A phone with no lock, or a browser, has no prompt: there, only the Sign button signs.
     const isAgreed = presence === 'confirmed' || (presence === 'unavailable' && !isUnprompted);
     const { checked } = asked;
