@@ -5,7 +5,9 @@ import type { LocalChain } from '@sandbox/local-chain';
 
 /** Reads a chain with plain JSON-RPC and none of the server's code, to check the server against. */
 export function chainReader(chain: Pick<LocalChain, 'networkId' | 'rpcUrl'>) {
-  const client = createPublicClient({ transport: http(chain.rpcUrl, { retryCount: 0, timeout: 60_000 }) });
+  const client = createPublicClient({
+    transport: http(chain.rpcUrl, { retryCount: 0, timeout: 60_000, batch: true }),
+  });
   const rpc = (method: string, ...params: unknown[]): Promise<any> =>
     client.request({ method, params } as never);
   const isSolana = NETWORKS[chain.networkId].chainFamily === 'solana';

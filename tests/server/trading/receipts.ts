@@ -21,9 +21,13 @@ export function changesOnReceipts(receipts: Trade[], decimalsOf: (tokenId: strin
   return changes;
 }
 
-/** Every sample token's balance on the chain, by token id. */
-export async function holdingsOnChain(network, owner: string): Promise<Record<string, bigint>> {
-  const entries = network.chain.tokens.map(async ({ symbol }) => [
+/** These tokens' balances on the chain, or every sample token's, by token id. */
+export async function holdingsOnChain(
+  network,
+  owner: string,
+  symbols = network.chain.tokens.map(({ symbol }) => symbol),
+): Promise<Record<string, bigint>> {
+  const entries = symbols.map(async (symbol) => [
     network.token(symbol).id,
     await network.balance(owner, symbol),
   ]);

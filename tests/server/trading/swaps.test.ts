@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { fromDecimal, toDecimal } from '@core/money';
 import { NETWORK_IDS } from '@core/networks';
 
-import { audited } from './receipts';
+import { audited, changesOnReceipts, decimalsOn, difference, holdingsOnChain } from './receipts';
 import { FAMILIES, FUNDED, SAMPLES } from './samples';
 import { worldOf } from './world';
 
@@ -121,25 +121,30 @@ it.concurrent.each(FAMILIES)(
       numRuns: 200,
     });
 
+    const socket = await user.connect();
+    let holdings = await holdingsOnChain(network, user.address, symbols);
+    const balanceOf = (symbol) => holdings[network.token(symbol).id];
     for (const [first, second, perMille] of picks) {
-      const balances = await Promise.all(symbols.map(user.balance));
-      const held = symbols.filter((_, index) => balances[index] > 10_000n);
+      const held = symbols.filter((symbol) => balanceOf(symbol) > 10_000n);
       const from = held[first % held.length];
       const to = symbols.filter((symbol) => symbol !== from)[second % (symbols.length - 1)];
-      const amount = toDecimal(
-        (balances[symbols.indexOf(from)] * perMille) / 1000n,
-        network.token(from).decimals,
-      );
+      const amount = toDecimal((balanceOf(from) * perMille) / 1000n, network.token(from).decimals);
 
       const quote = await user.quote(user.order(from, to, amount));
-      const { trade, onChain, onReceipt } = await audited(network, user.address, () => user.approve(quote));
+      const { id: tradeId } = await user.sign(await user.open(quote));
+      const { trade } = await socket.next(
+        'trade.updated',
+        (event) => event.trade.id === tradeId && event.trade.settledAt,
+      );
+      const before = holdings;
+      holdings = await holdingsOnChain(network, user.address, symbols);
 
       expect(trade).toMatchObject({
         status: 'confirmed',
         amountOut: quote.expectedOut,
         feeAmount: quote.appFee,
       });
-      expect(onReceipt).toEqual(onChain);
+      expect(changesOnReceipts([trade], decimalsOn(network))).toEqual(difference(before, holdings));
       const [actual, quoted, most] = [trade.networkCost, quote.networkCost, quote.maxNetworkCost].map(
         (cost) => network.units(cost, 'native'),
       );
