@@ -41,7 +41,7 @@ export function StatusStrips({ children }: { readonly children: ReactNode }): Re
             <View role="alert" testID="offline-banner" style={[styles.strip, styles.offline]}>
               <Icon name="cloud-offline-outline" size={14} color="ink" />
               <Text variant="caption" color="ink" maxFontSizeMultiplier={1.3} style={styles.words}>
-                You are offline. Trading and sending are paused.
+                You are offline. Trades and chat are paused.
               </Text>
             </View>
           )}

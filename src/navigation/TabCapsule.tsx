@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, Text, Touch, useScrollDirection, type IconName } from '@/components';
+import { Icon, Text, Touch, useGutter, useScrollDirection, type IconName } from '@/components';
 import { haptics } from '@/integrations/haptics';
 import { colors, radius, ramps, sizes, space, springs } from '@/theme';
 
@@ -32,6 +32,7 @@ interface Props {
 export function TabCapsule({ current, unread, onSelect }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const isCompact = useScrollDirection((scroll) => scroll.isDown);
+  const margin = useGutter() / 2;
   const [width, setWidth] = useState(0);
   const index = TABS.findIndex((tab) => tab.name === current);
   const tabWidth = width / TABS.length;
@@ -46,7 +47,7 @@ export function TabCapsule({ current, unread, onSelect }: Props): ReactNode {
   const caption = useAnimatedStyle(() => ({ opacity: 1 - shrink.get() }));
 
   return (
-    <View style={[styles.dock, { paddingBottom: bottom + space.sm }]}>
+    <View style={[styles.dock, { paddingBottom: bottom + space.sm, paddingHorizontal: margin }]}>
       <LinearGradient colors={ramps.fadeToPage} locations={[0, 0.6]} style={styles.fade} />
       <Animated.View style={[styles.capsule, capsule]}>
         <BlurView tint="dark" intensity={40} style={StyleSheet.absoluteFill} />
@@ -100,7 +101,6 @@ const styles = StyleSheet.create({
     bottom: 0,
     alignItems: 'center',
     paddingTop: space.lg,
-    paddingHorizontal: space.sm,
     pointerEvents: 'box-none',
   },
   fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },

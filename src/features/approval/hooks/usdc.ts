@@ -17,10 +17,11 @@ export function useUsdcByNetwork(): Record<NetworkId, string | null> {
 /** Where a form starts when its link names no network: where the most USDC is. Null until that is known. */
 export function useStartingNetwork(): NetworkId | null {
   const usdc = useUsdcByNetwork();
-  const { isPending } = useBalances();
+  const { isPending, errorUpdateCount } = useBalances();
   const richest = NETWORK_IDS.reduce(
     (best, id) => (Number(usdc[id]) > Number(usdc[best]) ? id : best),
     'base',
   );
-  return isPending ? null : richest;
+  // A failed read turns pending again with each new try, which must not take the form away.
+  return isPending && errorUpdateCount === 0 ? null : richest;
 }

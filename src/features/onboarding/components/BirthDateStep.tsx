@@ -2,6 +2,7 @@ import { ADULT_AGE, calendarDay, readBirthDate } from '@core/account-rules';
 import type { Me } from '@core/api/account';
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
+import { Platform, type TextInputProps } from 'react-native';
 
 import { Button, Field, Text } from '@/components';
 import { signOut, useMeMutation } from '@/features/account';
@@ -12,6 +13,9 @@ import { serverNow } from '@/integrations/server-clock';
 import { withDateDashes } from '../birth-date-mask';
 import { useCheckedField } from '../checked-field';
 import { Step, StepButton, StepFailure } from './Step';
+
+/** Browsers have their own name for this hint, which React Native's types lack. */
+const AUTOFILL = (Platform.OS === 'web' ? 'bday' : 'birthdate-full') as TextInputProps['autoComplete'];
 
 export function BirthDateStep(): ReactNode {
   const save = useMeMutation((birthDate: string) => api.put<Me>('/me/birth-date', { birthDate }));
@@ -37,7 +41,7 @@ export function BirthDateStep(): ReactNode {
         placeholder="YYYY-MM-DD"
         hint={field.reading.ok ? null : 'Year, then month, then day.'}
         inputMode="numeric"
-        autoComplete="birthdate-full"
+        autoComplete={AUTOFILL}
         autoFocus
         testID="birth-date"
       />

@@ -13,6 +13,8 @@ import { SampleTag } from './SampleTag';
 
 const AVATAR = 112;
 const RING = 5;
+/** The most at which three figures still share a line. */
+const FIGURE_SCALE = 1.5;
 const GLOW = [`${colors.violet}00`, `${colors.violet}29`, `${colors.violet}99`] as const;
 
 interface FrameProps {
@@ -53,8 +55,10 @@ function Figure({
       testID={`count-${label.toLowerCase()}`}
       style={[styles.figure, onPress && styles.ruled]}
     >
-      <Text variant="heading">{count.toLocaleString('en-US')}</Text>
-      <Text variant="caption" color="muted" align="center">
+      <Text variant="heading" maxFontSizeMultiplier={FIGURE_SCALE}>
+        {count.toLocaleString('en-US')}
+      </Text>
+      <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={FIGURE_SCALE}>
         {label}
       </Text>
     </Cell>
