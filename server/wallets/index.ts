@@ -58,6 +58,8 @@ export function walletsArea(ctx: ServerContext): Area {
         },
         async ({ user, body: { code, ...request } }) => {
           const wallet = await requireWallet(db, user.id, 'evm');
+          // Asked first, so that an outage does not use the code up.
+          await provider.health();
           await redeemCode(ctx, emailOf(user), 'export', code);
           return provider.allowExport(wallet.providerWalletId, request);
         },

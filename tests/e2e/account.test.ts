@@ -3,8 +3,8 @@ import { expect, it } from 'vitest';
 
 import { usdcIdOf } from '@core/token-id';
 
-import { byId, openPage, sandbox } from '../support/browser';
-import { enterCode, signInAs } from '../support/onboarding';
+import { byId, openPage, sandbox, uniqueHandle } from '../support/browser';
+import { enterCode, signInAs, submitStep } from '../support/onboarding';
 
 async function openedBy(page, testId) {
   const [opened] = await Promise.all([page.context().waitForEvent('page'), byId(page, testId).click()]);
@@ -74,4 +74,17 @@ it('shows what is left in the wallets before deleting an account', async () => {
   await byId(page, 'code-submit').click();
   await page.getByText('Your account is deleted.').waitFor();
   expect((await fetch(`${sandbox.url}/p/${user.id}`)).status).toBe(404);
+});
+
+it('asks for the country when the device reports none', async () => {
+  const page = await openPage('/', { locale: 'en' });
+  await signInAs(page, `${uniqueHandle()}@example.com`);
+  await submitStep(page, 'birth-date', '1990-01-15');
+  await byId(page, 'country').click();
+  await byId(page, 'country-search').fill('portug');
+  await page.getByText('Portugal').click();
+  await byId(page, 'country-search').waitFor({ state: 'hidden' });
+  expect(await byId(page, 'country').innerText()).toContain('Portugal');
+  await byId(page, 'continue').click();
+  await byId(page, 'handle').waitFor();
 });

@@ -8,10 +8,10 @@ import { startTestServer } from '../../support/server';
 import { startStandIn } from '../../wallet-provider/support';
 
 /** The server with the wallet provider's stand-in, on one clock. */
-export async function startAccounts(config = {}) {
+export async function startAccounts(config = {}, overrides = {}) {
   const clock = { now: () => new Date() };
   const standIn = await startStandIn(() => clock.now());
-  const server = await startTestServer({ config, provider: createWalletProvider(standIn) });
+  const server = await startTestServer({ config, provider: createWalletProvider(standIn), ...overrides });
   clock.now = server.clock.now;
 
   const readMail = (to) => server.mail.filter((mail) => mail.to === to).reverse();

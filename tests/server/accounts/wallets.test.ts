@@ -6,13 +6,16 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createDeviceKey } from '@core/stamp';
 import { users } from '@server/db/schema/accounts';
 import { trades } from '@server/db/schema/trading';
+import { createLog } from '@server/platform/log';
 
 import { exportRequest, revealKeys } from '../../wallet-provider/support';
 import { codeOf, startAccounts } from './support';
 
 let server;
+let logged = '';
 beforeAll(async () => {
-  server = await startAccounts({ logLevel: 'silent' });
+  const log = createLog({ logLevel: 'debug' }, undefined, { write: (line) => void (logged += line) });
+  server = await startAccounts({}, { log });
 });
 afterAll(() => server.stop());
 
@@ -66,7 +69,17 @@ describe('exporting keys', () => {
     expect(base58.encode(base58.decode(keys.solana).slice(32))).toBe(user.wallets.solana);
     const stored = await wholeDatabase();
     expect(stored).toContain(user.wallets.evm);
-    for (const text of [keys.evm.slice(2), keys.solana, secret]) expect(stored).not.toContain(text);
+    expect(logged).toContain('/me/exports');
+    for (const text of [keys.evm.slice(2), keys.solana, secret]) expect(stored + logged).not.toContain(text);
+  });
+
+  it('keeps the fresh code through a provider outage', async () => {
+    const user = await server.onboard();
+    const code = await user.freshCode('export');
+    await server.standIn.restart(async () => {
+      expect(codeOf((await askExport(user, code)).reply)).toBe('503 provider_unavailable');
+    });
+    expect((await askExport(user, code)).reply.status).toBe(201);
   });
 
   it('takes no code that was sent for something else, and no device that is not enrolled', async () => {
