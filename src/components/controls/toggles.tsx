@@ -34,19 +34,23 @@ function ToggleRow({ role, label, detail, value, onChange, on, children, ...prop
       role={role}
       aria-checked={value}
       onPress={() => onChange(!value)}
-      style={[styles.row, role === 'switch' && styles.reversed, props.disabled && styles.disabled]}
+      style={[styles.target, props.disabled && styles.disabled]}
     >
-      {children}
-      <View style={styles.words}>
-        <Text variant={role === 'switch' ? 'label' : 'detail'} color={on === 'card' ? 'ink' : 'text'}>
+      <View style={[styles.row, role === 'switch' && styles.reversed]}>
+        {children}
+        <Text
+          variant={role === 'switch' ? 'label' : 'detail'}
+          color={on === 'card' ? 'ink' : 'text'}
+          style={styles.words}
+        >
           {label}
         </Text>
-        {detail ? (
-          <Text variant="caption" color={on === 'card' ? 'inkMuted' : 'muted'}>
-            {detail}
-          </Text>
-        ) : null}
       </View>
+      {detail ? (
+        <Text variant="caption" color={on === 'card' ? 'inkMuted' : 'muted'}>
+          {detail}
+        </Text>
+      ) : null}
     </TouchRow>
   );
 }
@@ -76,10 +80,10 @@ export function TickBox(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  target: {
+    justifyContent: 'center',
+    gap: space.xxs,
     minHeight: sizes.touch,
     paddingVertical: space.xxs,
     borderRadius: radius.sm,

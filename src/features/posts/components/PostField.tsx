@@ -41,7 +41,7 @@ export function PostField({ text, editable, onChange }: Props): ReactNode {
         multiline
         autoFocus
         label="Your take"
-        placeholder="What do you think, and why? Use @ to mention someone."
+        placeholder="What do you think? Use @ to mention."
         testID="post-input"
         editable={editable}
         aside={<CharacterCount text={cleaned} limit={TEXT_LIMITS.post} testID="post-counter" />}

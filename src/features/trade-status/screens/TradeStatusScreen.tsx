@@ -73,7 +73,7 @@ export function TradeStatusScreen(): ReactNode {
       <Page title="Trade" back="/trade">
         {!error ? (
           <Spinner fill />
-        ) : error instanceof ApiFailure && error.isRefusal ? (
+        ) : error instanceof ApiFailure && error.isRefusal && error.status !== 429 ? (
           <Empty
             icon="receipt-outline"
             title="No such trade"
