@@ -124,3 +124,30 @@ it('edits a profile, asks before dropping changes, and refuses a damaged photo',
   await expect.poll(() => byId(page, 'profile-name').textContent()).toBe('<i>Ada</i> "A"');
   await expect.poll(() => byId(page, 'own-profile').locator('img[src*="/avatars/"]').count()).toBe(1);
 });
+
+it("filters a token's posts by stance and by people followed", async () => {
+  const [reader, bull, bear] = [
+    await sandbox.createUser(),
+    await sandbox.createUser(),
+    await sandbox.createUser(),
+  ];
+  const { id: tokenId } = await sandbox.token('bnb', 'TWT');
+  await bull.api.post('/posts', { text: 'Going up', tokenId, stance: 'bullish' });
+  await bear.api.post('/posts', { text: 'Going down', tokenId, stance: 'bearish' });
+  await reader.api.put(`/users/${bear.id}/follow`);
+  const page = await openPage(`/token/${tokenId}`, { user: reader, viewport: { width: 390, height: 1600 } });
+  const shown = () =>
+    page
+      .getByText(/^Going (up|down)$/)
+      .filter({ visible: true })
+      .allInnerTexts();
+
+  await expect.poll(shown).toEqual(['Going down', 'Going up']);
+  for (const [filter, text] of [
+    ['Bullish', 'Going up'],
+    ['Following', 'Going down'],
+  ]) {
+    await page.getByLabel('Filter posts').getByText(filter).click();
+    await expect.poll(shown).toEqual([text]);
+  }
+});

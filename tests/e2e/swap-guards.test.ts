@@ -90,3 +90,14 @@ it.each(['base', 'solana'] as const)(
     expect(await usdcHeld()).toBe(500_000_000n);
   },
 );
+
+it('offers to load a token again when it could not be read', async () => {
+  const { page, token } = await fundedSwap();
+  const error = { code: 'rate_limited', message: 'Too many requests.' };
+  await page.route('**/api/tokens/*', (route) => route.fulfill({ status: 429, json: { error } }));
+  await page.reload();
+  await byId(page, 'reload-tokens').waitFor();
+  await page.unroute('**/api/tokens/*');
+  await byId(page, 'reload-tokens').click();
+  await expect.poll(() => textOf(page, 'to-token')).toContain(token.symbol);
+});

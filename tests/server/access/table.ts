@@ -38,7 +38,7 @@ export const ROUTES: Record<string, [expected: unknown[], body?: Body]> = {
   'POST /me/deletion': [signedIn(400), () => ({ code })],
   'POST /me/wallets': [account(FAR), ({ ids }) => ({ devicePublicKey: ids.devices })],
   'GET /me/devices/:publicKey': [account(FAR)],
-  'POST /me/exports': [account(400), ({ stamp }) => ({ stamp, code, secretHash: '0'.repeat(64) })],
+  'POST /me/exports': [account(FAR), ({ stamp }) => ({ stamp, code, secretHash: '0'.repeat(64) })],
 
   'GET /tokens': [anyone()],
   'GET /tokens/:id': [anyone()],

@@ -90,7 +90,11 @@ export function SwapPage({ initial }: { readonly initial: Draft }): ReactNode {
         </Text>
       )}
       <PairPanels form={form} live={live} />
-      {form.tokenError && <Notice tone="error" message={messageOf(form.tokenError)} />}
+      {form.tokenError && (
+        <Notice tone="error" message={messageOf(form.tokenError)}>
+          <Button label="Try again" size="compact" testID="reload-tokens" onPress={form.reloadTokens} />
+        </Notice>
+      )}
       <QuoteDetails form={form} live={live} />
       {fiat.fallbackNotice && <Notice message={fiat.fallbackNotice} />}
       {sandbox && traded && !topUp && (

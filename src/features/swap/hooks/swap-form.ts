@@ -26,6 +26,7 @@ export interface SwapForm extends FormState {
   readonly to: Token | undefined;
   /** Why a token could not be loaded. */
   readonly tokenError: Error | null;
+  readonly reloadTokens: () => void;
   readonly amount: bigint | null;
   readonly amountError: string | null;
   readonly canFill: boolean;
@@ -77,6 +78,7 @@ export function useSwapForm(initial: Draft): SwapForm {
     from,
     to,
     tokenError: (from ? null : fromQuery.error) ?? (to ? null : toQuery.error),
+    reloadTokens: () => void Promise.all([fromQuery.refetch(), toQuery.refetch()]),
     amount,
     amountError: error,
     canFill: Boolean(spendable),
