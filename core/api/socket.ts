@@ -1,10 +1,6 @@
 import type { ErrorBody } from './common';
 import type { ServerEvent } from './events';
 
-/** The session token goes in the first frame, because URLs end up in logs. */
-export type ClientFrame =
-  { type: 'auth'; token: string } | { type: 'ping' } | { type: string; ref: string; data: unknown };
-
 /** The answer to the client event with the same `ref`, which is null when the frame could not be read. */
 export type Ack<Data = unknown> = { type: 'ack'; ref: string | null } & ({ data: Data } | ErrorBody);
 

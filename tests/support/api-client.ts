@@ -37,5 +37,3 @@ export function apiClient(origin: string, token?: string) {
     delete: sender('DELETE'),
   };
 }
-
-export type ApiClient = ReturnType<typeof apiClient>;

@@ -1,1 +1,1 @@
-export { ReportSheet, type ReportTarget } from './components/ReportSheet';
+export { ReportSheet } from './components/ReportSheet';

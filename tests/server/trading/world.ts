@@ -147,7 +147,6 @@ async function startWorld(
 }
 
 export type World = Awaited<ReturnType<typeof startWorld>>;
-export type Trading = Awaited<ReturnType<World['user']>>;
 
 /** The server, the provider and local chains for one test file. Faults and the clock reset after each test. */
 export function worldOf(networkIds: readonly NetworkId[] = NETWORK_IDS, options = {}) {
