@@ -120,6 +120,7 @@ const styles = StyleSheet.create({
     minHeight: 28,
   },
   figures: {
+    maxWidth: '100%',
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
@@ -128,7 +129,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: space.xs,
   },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, maxWidth: '100%' },
   grow: { flex: 1 },
   section: { gap: space.xs },
   group: { overflow: 'hidden', borderRadius: radius.md, backgroundColor: colors.group },

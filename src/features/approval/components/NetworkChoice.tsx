@@ -23,7 +23,6 @@ export function NetworkChoice({ value, onChange }: Props): ReactNode {
     <>
       <Chip
         label={NETWORKS[value].name}
-        aria-label={`Network: ${NETWORKS[value].name}. Change`}
         testID="network"
         leading={<NetworkLogo networkId={value} size={18} />}
         trailing={<Icon name="chevron-down" size={14} color="muted" />}

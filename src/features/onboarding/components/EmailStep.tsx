@@ -29,7 +29,7 @@ export function EmailStep({ initial, onSent }: Props): ReactNode {
       <Field
         {...field.props}
         label="E-mail address"
-        placeholder="name@example.com"
+        placeholder="Your e-mail"
         hint={isSandbox ? 'Any address works in the sandbox. No real e-mail is sent.' : null}
         inputMode="email"
         autoComplete="email"

@@ -51,7 +51,7 @@ function ProfileEditor({ me }: { readonly me: Me }): ReactNode {
       <Field
         label="Name"
         testID="display-name"
-        placeholder="How you appear to others"
+        placeholder="Your name"
         autoComplete="name"
         aside={<CharacterCount text={cleanName(fields.displayName)} limit={TEXT_LIMITS.displayName} />}
         value={fields.displayName}

@@ -17,6 +17,7 @@ export function PeopleScreen(): ReactNode {
       <View style={{ gap: space.md, paddingHorizontal: gutter, paddingBottom: space.xxs }}>
         <SearchBox
           label="Search by handle or name"
+          placeholder="Handle or name"
           testID="people-search"
           maxLength={100}
           value={text}

@@ -18,7 +18,7 @@ function isWhole(balances: Balances): boolean {
 export function FundsLeft(): ReactNode {
   const { data, isError, isFetchedAfterMount, isFetching } = useBalances();
   const fiat = useFiat();
-  if (!isError && (!data || (isFetching && !isFetchedAfterMount))) return <LoadingRows />;
+  if (!isError && (!data || (isFetching && !isFetchedAfterMount))) return <LoadingRows count={2} />;
 
   const held = (data?.networks ?? [])
     .flatMap(({ holdings }) => holdings)

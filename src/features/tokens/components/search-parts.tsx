@@ -17,7 +17,7 @@ export function TokenSearchBox({ value, onChange }: Props): ReactNode {
     <View style={{ paddingHorizontal: useGutter(), paddingBottom: space.xxs }}>
       <SearchBox
         label="Search tokens"
-        placeholder="Name, symbol or contract"
+        placeholder="Name or contract"
         testID="token-search"
         maxLength={MAX_LENGTH}
         value={value}
