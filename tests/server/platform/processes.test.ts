@@ -72,6 +72,8 @@ describe.runIf(findPostgres())('two servers on one PostgreSQL', () => {
     const user = await second.createUser();
     for (let round = 0; round < 2; round++) {
       const watcher = await user.connect();
+      // Once its sign-in queries are over, only the return of the event bus closes it.
+      await watcher.flush();
       const slow = () => second.db.transaction((tx) => tx.execute(sql`select pg_sleep(5)`));
       const interrupted = Promise.allSettled(Array.from({ length: 10 }, slow));
       await postgres.down();
