@@ -27,6 +27,10 @@ export function impactBps(expectedOut: bigint, outAtSpot: bigint): number {
   return outAtSpot > expectedOut ? Number(divideUp((outAtSpot - expectedOut) * BPS, outAtSpot)) : 0;
 }
 
+export function larger(one: bigint, other: bigint): bigint {
+  return one > other ? one : other;
+}
+
 export function divideUp(dividend: bigint, divisor: bigint): bigint {
   return (dividend + divisor - 1n) / divisor;
 }

@@ -53,6 +53,8 @@ export interface Chain {
   /** Sends whichever of the stored bytes can go now. Safe to repeat at any time; "already known" is no error. */
   broadcast(submission: Submission): Promise<void>;
   outcome(intent: Intent, submission: Submission): Promise<Outcome>;
+  /** What an expired submission has cost by now. Absent where an expired transaction cannot be included at all. */
+  costsSoFar?(intent: Intent, submission: Submission): Promise<Costs>;
   /** Rises whenever an outcome may have changed. One cheap RPC call. */
   height(): Promise<bigint>;
 

@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, or, sql } from 'drizzle-orm';
+import { and, desc, eq, or, sql } from 'drizzle-orm';
 
 import { NETWORKS, type NetworkId } from '@core/networks';
 import { isInFlight, KIND_OF_PURPOSE } from '@core/trade-states';
@@ -8,10 +8,8 @@ import type { ServerContext } from '../context';
 import { wallets, type WalletRow } from '../db/schema/accounts';
 import { trades, type TradeRow } from '../db/schema/trading';
 import { ApiError } from '../platform/api-error';
+import { isLingering } from './trades/late-costs';
 import { isUnanswered } from './trades/signature-window';
-
-/** Nodes forget a waiting transaction within hours, and after that there is nothing to outbid. */
-const MEMPOOL_MEMORY_MS = 24 * 3_600_000;
 
 type Unfinished = Pick<TradeRow, 'id' | 'purpose' | 'status' | 'watched' | 'replacesTradeId' | 'createdAt'>;
 
@@ -30,11 +28,7 @@ export async function readWalletState(
 ): Promise<WalletState> {
   const now = ctx.now();
   const { id, purpose, status, watched, replacesTradeId, createdAt, submission } = trades;
-  const unfinished = or(
-    sql`${status} = 'pending_signature'`,
-    sql`${watched}`,
-    and(sql`${trades.ending} = 'expired'`, gt(createdAt, new Date(now.getTime() - MEMPOOL_MEMORY_MS))),
-  );
+  const unfinished = or(sql`${status} = 'pending_signature'`, sql`${watched}`, isLingering(now));
   const rows = await ctx.db
     .select({
       wallet: wallets,

@@ -1,5 +1,6 @@
 import { getAddress, parseAbi, serializeTransaction, toHex, type Address, type Hex } from 'viem';
 
+import { larger } from '@core/money';
 import { DATA_FEE_ORACLES } from '@core/venues/evm';
 
 import type { Pricing, Submission } from '../chain';
@@ -63,19 +64,18 @@ export async function readStanding(
   earlier: readonly Submission[],
 ): Promise<Standing> {
   const [going, nonce] = await Promise.all([readFees(node), readNonce(node, owner)]);
-  const above = (fee: bigint, rival: bigint): bigint => (fee > outbid(rival) ? fee : outbid(rival));
   const fees = earlier
     .map((submission) => recordOf(submission).main)
     .filter((rival) => rival.nonce >= nonce)
     .reduce(
       (best, rival) => ({
         ...best,
-        tip: above(best.tip, rival.tip),
-        maxFee: above(best.maxFee, rival.maxFee),
+        tip: larger(best.tip, outbid(rival.tip)),
+        maxFee: larger(best.maxFee, outbid(rival.maxFee)),
       }),
       going,
     );
-  return { nonce, fees: { ...fees, maxFee: fees.maxFee > fees.tip ? fees.maxFee : fees.tip } };
+  return { nonce, fees: { ...fees, maxFee: larger(fees.maxFee, fees.tip) } };
 }
 
 export interface Simulated {

@@ -9,7 +9,7 @@ import { readReserve } from './gas';
 import { diagnose, inspectToken } from './inspect';
 import { readBalances, readPrices, readRateFeed } from './market';
 import { connectNode } from './node';
-import { createOutcomeReader } from './outcome';
+import { createOutcomeReader, readCostsSoFar } from './outcome';
 import { createPoolFinder } from './pools';
 import { assemble, broadcast, build } from './submit';
 import { quoteSwap } from './swap-quote';
@@ -35,6 +35,7 @@ export function createEvmChain(network: EvmNetwork, settings: ChainSettings): Ch
     assemble: (unsigned, signed, unsettled) => assemble(node, sponsor, unsigned, signed, unsettled),
     broadcast: (submission) => broadcast(node, submission),
     outcome: createOutcomeReader(node),
+    costsSoFar: (intent, submission) => readCostsSoFar(node, intent, submission),
     height: () => node.client.getBlockNumber(),
     scanDeposits: createDepositScanner(node),
     inspectToken: (contractAddress) => inspectToken(node, findPools, contractAddress),

@@ -29,8 +29,6 @@ export function createOutcomeReader(
 ): (intent: Intent, submission: Submission) => Promise<Outcome> {
   const { client } = node;
   const searchedTo = new LRUCache<string, bigint>({ max: 10_000 });
-  const receiptOf = ({ hash }: Sent): Promise<Receipt | null> =>
-    client.request({ method: 'eth_getTransactionReceipt', params: [hash] });
 
   /** A lagging node has no receipt either, so absence is proved from the blocks, a stretch at each look. */
   async function areAbsent(missing: readonly Sent[], fromBlock: bigint, toBlock: bigint): Promise<boolean> {
@@ -50,15 +48,10 @@ export function createOutcomeReader(
   return async (intent, submission) => {
     const record = recordOf(submission);
     const { main, deadline } = record;
-    const all = [...(record.advance ? [record.advance] : []), ...record.own];
     // The block is read first, so that the receipts are at least as new as it is.
     const settled = await settledBlock(node);
-    const receipts = await Promise.all(all.map(receiptOf));
-    const landed = new Map(
-      all.flatMap((sent, index) => (receipts[index] ? [[sent, receipts[index]] as const] : [])),
-    );
+    const { landed, missing } = await readReceipts(node, record);
     const receipt = landed.get(main);
-    const missing = all.filter((sent) => !landed.has(sent));
     const isShallow = [...landed.values()].some(({ blockNumber }) => BigInt(blockNumber) > settled.number);
 
     if (receipt) {
@@ -88,6 +81,29 @@ export function createOutcomeReader(
       ...costsOf(node, intent, record, landed),
     };
   };
+}
+
+/** Counts only receipts at depth. A lagging node gives less, never more. */
+export async function readCostsSoFar(node: EvmNode, intent: Intent, submission: Submission): Promise<Costs> {
+  const record = recordOf(submission);
+  const settled = await settledBlock(node);
+  const { landed } = await readReceipts(node, record);
+  const deep = [...landed].filter(([, { blockNumber }]) => BigInt(blockNumber) <= settled.number);
+  return costsOf(node, intent, record, new Map(deep));
+}
+
+async function readReceipts(
+  { client }: EvmNode,
+  { advance, own }: SubmissionRecord,
+): Promise<{ landed: Map<Sent, Receipt>; missing: Sent[] }> {
+  const all = [...(advance ? [advance] : []), ...own];
+  const receipts = await Promise.all(
+    all.map(({ hash }) => client.request({ method: 'eth_getTransactionReceipt', params: [hash] })),
+  );
+  const landed = new Map<Sent, Receipt>(
+    all.flatMap((sent, index) => (receipts[index] ? [[sent, receipts[index]] as const] : [])),
+  );
+  return { landed, missing: all.filter((sent) => !landed.has(sent)) };
 }
 
 function transferred(receipt: Receipt, token: string, to: string): bigint {

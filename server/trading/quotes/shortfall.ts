@@ -1,6 +1,6 @@
 import type { Quote } from '@core/api/quotes';
 import type { ListedToken } from '@core/catalogue';
-import { divideUp, toDecimal, USD_DECIMALS } from '@core/money';
+import { divideUp, larger, toDecimal, USD_DECIMALS } from '@core/money';
 import { NETWORKS } from '@core/networks';
 import { NATIVE } from '@core/token-id';
 
@@ -40,5 +40,5 @@ function suggestTopUp(ctx: ServerContext, { from: { networkId }, nativeNeeded }:
   const usd = nativeWorth(ctx, networkId, nativeNeeded * TOP_UP_MULTIPLE);
   if (ctx.chains[networkId].sponsorAddress === null || usd === null) return null;
   const cents = divideUp(usd, 10n ** BigInt(USD_DECIMALS - 2));
-  return toDecimal(cents > MIN_TOP_UP_CENTS ? cents : MIN_TOP_UP_CENTS, 2);
+  return toDecimal(larger(cents, MIN_TOP_UP_CENTS), 2);
 }

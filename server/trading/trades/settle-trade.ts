@@ -1,4 +1,4 @@
-import type { Outcome } from '../../chains/chain';
+import type { Costs, Outcome } from '../../chains/chain';
 import type { ServerContext } from '../../context';
 import type { TradeRow } from '../../db/schema/trading';
 import { networkCostWorth } from '../dollars';
@@ -6,6 +6,16 @@ import { presentLeftover } from '../leftover';
 import { announceTrade, moveTrade } from './move-trade';
 
 export type FinalOutcome = Exclude<Outcome, { state: 'unseen' | 'confirming' }>;
+
+export function costColumns(ctx: ServerContext, trade: TradeRow, costs: Costs): Partial<TradeRow> {
+  const isSponsored = trade.sponsorOutlay !== null;
+  return {
+    networkCost: costs.networkCost,
+    networkCostUsd: networkCostWorth(ctx, trade.networkId, costs.networkCost, costs.repaid),
+    gasAdvance: isSponsored ? costs.advance : null,
+    repayment: isSponsored ? costs.repaid : null,
+  };
+}
 
 /** Records the chain's last word on a trade, with the amounts from its receipts. */
 export async function settleTrade(ctx: ServerContext, trade: TradeRow, outcome: FinalOutcome): Promise<void> {
@@ -19,16 +29,12 @@ export async function settleTrade(ctx: ServerContext, trade: TradeRow, outcome: 
           leftover: presentLeftover(ctx, outcome.leftover),
         } as const)
       : ({ status: 'failed', ending: outcome.ending, feeAmount: 0n } as const);
-  const isSponsored = trade.sponsorOutlay !== null;
 
   const settled = await ctx.db.transaction(async (tx) => {
     const row = await moveTrade(tx, trade, {
       ...result,
+      ...costColumns(ctx, trade, outcome),
       watched: false,
-      networkCost: outcome.networkCost,
-      networkCostUsd: networkCostWorth(ctx, trade.networkId, outcome.networkCost, outcome.repaid),
-      gasAdvance: isSponsored ? outcome.advance : null,
-      repayment: isSponsored ? outcome.repaid : null,
       settledAt: ctx.now(),
     });
     if (row?.status === 'confirmed') for (const hook of ctx.hooks.tradeConfirmed) await hook(tx, row);

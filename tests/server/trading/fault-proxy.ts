@@ -17,6 +17,23 @@ export type Fault = (call: Call, forward: () => Promise<Answer>) => Promise<Answ
 export const isBroadcast = ({ methods }: Call) =>
   methods.includes('eth_sendRawTransaction') || methods.includes('sendTransaction');
 
+type Reply = { result: unknown } | { error: { code: number; message: string } } | undefined;
+
+/** Answers some JSON-RPC calls in the node's place. The others, for which `answer` gives nothing, pass. */
+export function answering(answer: (method: string, params: any[]) => Reply): Fault {
+  return async ({ body }, forward) => {
+    const real = await forward();
+    if (real === 'hang-up') return real;
+    const calls = [JSON.parse(body)].flat();
+    const replies = [JSON.parse(real.body)].flat().map((reply) => {
+      const { id, method, params } = calls.find((call) => call.id === reply.id);
+      const instead = answer(method, params);
+      return instead ? { jsonrpc: '2.0', id, ...instead } : reply;
+    });
+    return { status: 200, body: JSON.stringify(body.startsWith('[') ? replies : replies[0]) };
+  };
+}
+
 /** Stands between the server and a node or the provider on loopback. Set `fault` to meddle with calls. */
 export async function startFaultProxy(target: string) {
   const server = createServer(async (request, response) => {

@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 
-import { isBroadcast } from './fault-proxy';
+import { answering, isBroadcast } from './fault-proxy';
 import { audited } from './receipts';
 import { FAMILIES, FUNDED, MINUTE, SAMPLES } from './samples';
 import { PATIENT, worldOf } from './world';
@@ -65,8 +65,23 @@ describe.each(FAMILIES)('on %s', (id) => {
     expect(trade).toMatchObject({ status: 'failed', mayStillComplete: false, feeAmount: '0' });
     expect(onReceipt).toEqual(onChain);
 
-    for (const send of withheld) await send();
+    const late = await audited(network, user.address, async () => {
+      for (const send of withheld) await send();
+      if (id !== 'solana') await network.rpc('anvil_mine', 3);
+      await world.server.runJob('record-late-costs');
+      return user.read(trade.id);
+    });
     expect(await network.result(trade.txHash)).not.toBe('succeeded');
     expect(await user.balance('USDC')).toBe(1_000_000_000n);
+    // An EVM node that held on to the swap mines it as a revert, and its gas joins the receipt.
+    expect(late.trade).toMatchObject({ status: 'failed', mayStillComplete: false, feeAmount: '0' });
+    expect(late.trade.networkCost === '0').toBe(id === 'solana');
+    expect(late.onReceipt).toEqual(late.onChain);
+
+    network.proxy.fault = answering((method) =>
+      method === 'eth_getTransactionReceipt' ? { result: null } : undefined,
+    );
+    await world.server.runJob('record-late-costs');
+    expect(await user.read(trade.id)).toEqual(late.trade);
   });
 });

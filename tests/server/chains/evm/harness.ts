@@ -18,24 +18,7 @@ import type { Pricing, Submission } from '@server/chains/chain';
 import { createEvmChain } from '@server/chains/evm';
 
 import { chainReader } from '../../trading/chain-reader';
-import { type Fault, startFaultProxy } from '../../trading/fault-proxy';
-
-type Reply = { result: unknown } | { error: { code: number; message: string } } | undefined;
-
-/** Answers some JSON-RPC calls in the node's place. The others, for which `answer` gives nothing, pass. */
-export function answering(answer: (method: string, params: any[]) => Reply): Fault {
-  return async ({ body }, forward) => {
-    const real = await forward();
-    if (real === 'hang-up') return real;
-    const calls = [JSON.parse(body)].flat();
-    const replies = [JSON.parse(real.body)].flat().map((reply) => {
-      const { id, method, params } = calls.find((call) => call.id === reply.id);
-      const instead = answer(method, params);
-      return instead ? { jsonrpc: '2.0', id, ...instead } : reply;
-    });
-    return { status: 200, body: JSON.stringify(body.startsWith('[') ? replies : replies[0]) };
-  };
-}
+import { startFaultProxy } from '../../trading/fault-proxy';
 
 async function startHarness(networkId: EvmNetworkId) {
   const dataDir = await mkdtemp(join(tmpdir(), 'evm-'));

@@ -3,7 +3,8 @@ import { inspect } from 'node:util';
 import { parseGwei, toHex } from 'viem';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { answering, FUNDED, harnessOf } from './harness';
+import { answering } from '../../trading/fault-proxy';
+import { FUNDED, harnessOf } from './harness';
 
 const evm = harnessOf('base');
 const FRIEND = '0x1111111111111111111111111111111111111111';

@@ -2,7 +2,8 @@ import { describe, expect, it } from 'vitest';
 
 import { impactBps } from '@core/money';
 
-import { answering, FUNDED, harnessOf } from './harness';
+import { answering } from '../../trading/fault-proxy';
+import { FUNDED, harnessOf } from './harness';
 
 const errorOf = (quoted: bigint, actual: bigint) => Math.abs(Number(quoted - actual) / Number(actual));
 

@@ -6,7 +6,8 @@ import { sampleAddress } from '@sandbox/evm/samples';
 import type { Deposit, DepositLedger } from '@server/chains/chain';
 import { createEvmChain } from '@server/chains/evm';
 
-import { answering, harnessOf } from './harness';
+import { answering } from '../../trading/fault-proxy';
+import { harnessOf } from './harness';
 
 const evm = harnessOf('ethereum');
 const listed = () => evm.local.tokens.map(({ symbol }) => evm.token(symbol));
