@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
+import type { Quote } from '@core/api/quotes';
 import { fromDecimal, toDecimal } from '@core/money';
 import { NETWORK_IDS } from '@core/networks';
 
@@ -43,10 +44,24 @@ async function chooseQuote(user: RigUser, friend: RigUser, roll: Dice) {
   };
 }
 
+/** A buy whose price moves past its slippage as soon as it is quoted. */
+function spoiledQuote({ network, networkId, trader }: RigUser) {
+  const token = network.token(SAMPLES[networkId].other);
+  const order = {
+    fromTokenId: network.token('USDC').id,
+    toTokenId: token.id,
+    amountIn: '5',
+    slippageBps: 10,
+  };
+  return async () => {
+    const quote = await trader.quote(order);
+    await network.chain.movePrice(token, 1);
+    return quote;
+  };
+}
+
 /** Resolves once a trade has been submitted and has ended. */
-async function tradeOnce(user: RigUser, friend: RigUser, roll: Dice) {
-  const { trader } = user;
-  const getQuote = await chooseQuote(user, friend, roll);
+async function tradeOnce({ trader }: RigUser, getQuote: () => Promise<Quote>) {
   for (let attempt = 0; attempt < 500; attempt++) {
     try {
       const quote = await persist(getQuote);
@@ -108,7 +123,11 @@ describe.runIf(findPostgres())('a seeded fault run', () => {
         const ids = [];
         for (let turn = 0; turn < TRADES_EACH; turn++) {
           await user.network.fund(user.address, 'USDC', String(60 + roll(40)));
-          await tradeOnce(user, users[index ^ 1], roll);
+          const isSpoiled = index % 2 === 0 && turn === 1;
+          await tradeOnce(
+            user,
+            isSpoiled ? spoiledQuote(user) : await chooseQuote(user, users[index ^ 1], roll),
+          );
           ids.push(await message(user, conversations[index]));
         }
         return ids;
@@ -147,6 +166,7 @@ describe.runIf(findPostgres())('a seeded fault run', () => {
       Object.assign({}, ...feesAfter.map((after, index) => difference(feesBefore[index], after))),
     ).toEqual(fees);
     expect(tally.confirmed).toBeGreaterThan((USERS * TRADES_EACH) / 2);
+    expect(tally.failed).toBeGreaterThanOrEqual(USERS / 2);
     console.info(tally);
   }, 1_800_000);
 });

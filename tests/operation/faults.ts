@@ -41,7 +41,7 @@ export function unreliable(roll: (limit: number) => number, tally: Record<string
   const count = (kind: string) => void (tally[kind] = (tally[kind] ?? 0) + 1);
   return async (call, forward) => {
     const perMille = roll(1000);
-    if (perMille < 15) return (count('failed'), { status: 500, body: 'Internal error' });
+    if (perMille < 15) return (count('refused'), { status: 500, body: 'Internal error' });
     if (perMille < 30) return (count('rate-limited'), { status: 429, body: 'Too many requests' });
     const answer = await forward();
     if (perMille < 45) return (count('reply lost'), 'hang-up');
