@@ -9,13 +9,15 @@ import { colors, radius, sizes, space } from '@/theme';
 
 interface Props {
   readonly token: Token | undefined;
+  /** Shown until there is a token. */
+  readonly placeholder?: string;
   /** Opens the picker. Without it, the token is fixed. */
   readonly onPress?: (() => void) | undefined;
   readonly testID?: string;
 }
 
 /** The token beside an amount, with its network. */
-export function TokenPill({ token, onPress, testID }: Props): ReactNode {
+export function TokenPill({ token, placeholder = 'Choose', onPress, testID }: Props): ReactNode {
   const network = token && NETWORKS[token.networkId].name;
   const Frame = onPress ? Touch : View;
   const control = onPress && {
@@ -27,7 +29,7 @@ export function TokenPill({ token, onPress, testID }: Props): ReactNode {
       {token ? <TokenLogo token={token} size={32} /> : <View style={styles.blank} />}
       <View style={styles.words}>
         <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.symbol}>
-          {token?.symbol ?? 'Choose'}
+          {token?.symbol ?? placeholder}
         </Text>
         {token && (
           <Text

@@ -104,7 +104,7 @@ function WithdrawPage({ initial }: { readonly initial: WithdrawDraft }): ReactNo
           onChangeText={form.typeAmount}
           onFocusChange={form.setEditing}
         />
-        <TokenPill token={usdc} />
+        <TokenPill token={usdc} placeholder="USDC" />
       </AmountPanel>
       <View>
         <QuoteFigure
