@@ -37,12 +37,19 @@ export function formatTokens(decimal: string, symbol = '', options: { exact?: bo
   return `${sign}${digits} ${symbol}`.trimEnd();
 }
 
-/** A value to the cent. One below a cent keeps two digits, so that a cost never reads as zero. */
-export function formatFiat(decimal: string, currency = 'USD'): string {
+/**
+ * A value to the cent. One below a cent keeps two digits, so that a cost never reads as zero. A value is
+ * shown as finely as any that it stands `beside`, so that $1.00 and $0.0068 make $1.0068.
+ */
+export function formatFiat(decimal: string, currency = 'USD', beside: readonly string[] = []): string {
   const cents = WITHOUT_CENTS.includes(currency) ? 0 : 2;
-  const roundsToZero = (cents ? /^-?0\.00/ : /^-?0\./).test(decimal);
-  const toTheCent = decimal.replace(/\.(\d*)/, (_, fraction: string) => `.${fraction.slice(0, cents)}`);
-  return withCurrency(cut(roundsToZero ? decimal : toTheCent, 2, cents), currency);
+  const placesFor = (value: string): number => {
+    const zeros = /^-?0\.(0*)[1-9]/.exec(value)?.[1]?.length ?? -1;
+    return zeros >= cents ? zeros + 2 : cents;
+  };
+  const places = Math.max(...[decimal, ...beside].map(placesFor));
+  const shortened = decimal.replace(/\.(\d*)/, (_, fraction: string) => `.${fraction.slice(0, places)}`);
+  return withCurrency(cut(shortened, Infinity, cents), currency);
 }
 
 /** A price to four significant digits, however small it is. */

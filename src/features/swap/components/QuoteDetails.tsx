@@ -75,9 +75,9 @@ export function QuoteDetails({
           label="App fee (1%)"
           testID="quote-fee"
           live={live}
-          read={({ appFee, appFeeUsd, fromToken }) => ({
+          read={({ appFee, appFeeUsd, networkCostUsd, fromToken }) => ({
             value: formatTokens(appFee, fromToken.symbol),
-            note: appFeeUsd && fiat.value(appFeeUsd),
+            note: appFeeUsd && fiat.value(appFeeUsd, [networkCostUsd]),
           })}
         />
         <NetworkCostRow live={live} />

@@ -11,13 +11,12 @@ import {
   QuoteFigure,
   useApproval,
 } from '@/features/approval';
-import { UNAVAILABLE, useFiat } from '@/features/wallet';
+import { useFiat } from '@/features/wallet';
 import { messageOf } from '@/integrations/api-failure';
 import { useSandbox } from '@/integrations/server-config';
 
 import type { Draft } from '../draft';
 import { useSwapForm, type SwapForm } from '../hooks/swap-form';
-import { totalAsShown } from '../total-cost';
 import { PairPanels } from './PairPanels';
 import { QuoteDetails } from './QuoteDetails';
 
@@ -68,11 +67,8 @@ export function SwapPage({ initial }: { readonly initial: Draft }): ReactNode {
                 label="Total cost"
                 testID="quote-total"
                 live={live}
-                read={({ appFeeUsd, networkCostUsd }) => ({
-                  value:
-                    appFeeUsd && networkCostUsd
-                      ? totalAsShown([appFeeUsd, networkCostUsd].map(fiat.convert), fiat.currency)
-                      : UNAVAILABLE,
+                read={({ totalCostUsd, appFeeUsd, networkCostUsd }) => ({
+                  value: fiat.value(totalCostUsd, [appFeeUsd, networkCostUsd]),
                 })}
               />
             }

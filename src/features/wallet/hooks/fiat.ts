@@ -19,7 +19,7 @@ export interface Fiat {
   /** Says that USD stands in for the user's currency. Null when it does not. */
   readonly fallbackNotice: string | null;
   readonly convert: (usd: string) => string;
-  readonly value: (usd: string | null | undefined) => string;
+  readonly value: (usd: string | null | undefined, beside?: readonly (string | null)[]) => string;
   readonly price: (usd: string | null | undefined) => string;
 }
 
@@ -50,7 +50,14 @@ export function useFiat(): Fiat {
       isFallback,
       fallbackNotice: isFallback ? `Shown in USD, because there is no fresh ${chosen} rate.` : null,
       convert,
-      value: (usd) => (usd ? formatFiat(convert(usd), currency) : UNAVAILABLE),
+      value: (usd, beside = []) =>
+        usd
+          ? formatFiat(
+              convert(usd),
+              currency,
+              beside.map((other) => convert(other ?? '0')),
+            )
+          : UNAVAILABLE,
       price: (usd) => (usd ? formatPrice(convert(usd), currency) : UNAVAILABLE),
     };
   }, [chosen, perUsd, isLoading]);
