@@ -42,10 +42,12 @@ function Frame({ banner, avatar, children }: FrameProps): ReactNode {
 function Figure({
   count,
   label,
+  singular = label,
   onPress,
 }: {
   count: number;
   label: string;
+  singular?: string;
   onPress?: () => void;
 }): ReactNode {
   const Cell = onPress ? Touch : View;
@@ -59,7 +61,7 @@ function Figure({
         {count.toLocaleString('en-US')}
       </Text>
       <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={FIGURE_SCALE}>
-        {label}
+        {count === 1 ? singular : label}
       </Text>
     </Cell>
   );
@@ -99,8 +101,13 @@ export function ProfileCard({ profile, banner, children }: Props): ReactNode {
         </Text>
       ) : null}
       <View style={styles.figures}>
-        <Figure count={profile.postCount} label="Posts" />
-        <Figure count={profile.followerCount} label="Followers" onPress={openList('followers')} />
+        <Figure count={profile.postCount} label="Posts" singular="Post" />
+        <Figure
+          count={profile.followerCount}
+          label="Followers"
+          singular="Follower"
+          onPress={openList('followers')}
+        />
         <Figure count={profile.followingCount} label="Following" onPress={openList('following')} />
       </View>
       <View style={styles.actions}>{children}</View>
