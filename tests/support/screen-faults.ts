@@ -38,6 +38,9 @@ export function clippedText(page: Page) {
       const words = [...text.textContent.matchAll(/\S+/g)].map(({ index, 0: word }) => {
         range.setStart(text, index);
         range.setEnd(text, index + word.length);
+        // Half a figure reads as another number.
+        if (/^\$?[\d,.]{2,12}$/.test(word) && range.getClientRects().length > 1)
+          faults.push(`split: ${word}`);
         return range.getBoundingClientRect();
       });
       let left = Math.min(...words.map((word) => word.left));

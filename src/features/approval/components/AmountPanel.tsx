@@ -10,7 +10,7 @@ import { useBalances, useHolding } from '@/features/wallet';
 import { haptics } from '@/integrations/haptics';
 import { colors, fonts, radius, ramps, sizes, space } from '@/theme';
 
-/** The figure shrinks as it grows longer, so that all of it stays in view. */
+/** The figure is as large as its room allows, up to twice the body text, so it takes no further scaling. */
 export function useFigureStyle(text: string): TextStyle {
   const room = Math.min(useWindowDimensions().width, sizes.content) - 200;
   const fontSize = Math.min(Math.max(Math.floor(room / (text.length * 0.62)), 14), 30);
@@ -93,7 +93,7 @@ export function AmountInput({ label, value, isInvalid, onChangeText, onFocusChan
       inputMode="decimal"
       autoComplete="off"
       autoCorrect={false}
-      maxFontSizeMultiplier={1.2}
+      allowFontScaling={false}
       placeholder="0"
       value={value}
       onChangeText={onChangeText}

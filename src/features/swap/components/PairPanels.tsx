@@ -44,7 +44,7 @@ function Expected({ live: { quote, phase } }: Pick<Props, 'live'>): ReactNode {
       ) : (
         <Text
           color={phase === 'fresh' ? 'text' : 'muted'}
-          maxFontSizeMultiplier={1.2}
+          allowFontScaling={false}
           testID={quote ? 'quote-expected' : undefined}
           style={figure}
         >
