@@ -20,12 +20,13 @@ const REFUSED_EXTENSIONS: ReadonlyMap<number, string> = new Map([
   [9, 'cannot be transferred'],
   [10, 'bears interest, so its amounts would be shown wrongly'],
   [12, "has a permanent delegate, who can take anyone's tokens"],
-  [14, 'runs a transfer hook'],
+  [14, 'has a transfer hook'],
   [25, 'scales its amounts, so they would be shown wrongly'],
   [26, 'can be paused by its issuer'],
 ]);
 const DEFAULT_STATE = { extension: 6, frozen: 2 } as const;
-const TRANSFER_HOOK = 14;
+/** Token-2022 keeps gaining extensions, and one that nobody has read could do anything. */
+const LAST_KNOWN_EXTENSION = 28;
 
 /** Both kinds of metadata hold two addresses, then the name and the symbol. Metaplex's starts with a tag. */
 const EMBEDDED_METADATA = { extension: 19, nameAt: 64 } as const;
@@ -39,12 +40,9 @@ function refuse(message: string): never {
 export function hazardOf({ extensions }: Mint): string | null {
   if (extensions.get(DEFAULT_STATE.extension)?.[0] === DEFAULT_STATE.frozen)
     return 'freezes every new account';
-  for (const [type, reason] of REFUSED_EXTENSIONS) {
-    const contents = extensions.get(type);
-    // A hook with neither a program nor anyone who could set one can never run.
-    if (contents && (type !== TRANSFER_HOOK || contents.some((byte) => byte !== 0))) return reason;
-  }
-  return null;
+  for (const [type, reason] of REFUSED_EXTENSIONS) if (extensions.has(type)) return reason;
+  const unknown = [...extensions.keys()].find((type) => type > LAST_KNOWN_EXTENSION);
+  return unknown === undefined ? null : `uses Token-2022 extension ${unknown}, which this app does not know`;
 }
 
 function readNames(mint: Mint, metaplex: Account | undefined): Pick<InspectedToken, 'name' | 'symbol'> {
