@@ -16,12 +16,14 @@ export interface Rent {
 
 /**
  * Compute units allowed for each part. A quote must price a wallet that could not pass a simulation, and
- * the fee is charged on the limit, so fixed allowances make the quoted cost exact. Each has room to spare.
+ * the fee is charged on the limit, so fixed allowances make the quoted cost exact. Running out loses the
+ * fee, so a swap gets a quarter more than Raydium's documentation gives for its dearest case.
  */
-export const UNITS = { base: 30_000, opening: 45_000, cpmm: 80_000, ammV4: 60_000 } as const;
+export const UNITS = { base: 30_000, opening: 45_000, cpmm: 225_000, ammV4: 150_000 } as const;
 
 /** In micro-lamports a unit. */
 const UNIT_PRICE = { min: 10_000n, max: 1_000_000n, percentile: 0.75 } as const;
+/** Every extension that makes an account larger than this is one that the catalogue refuses. */
 const TOKEN_2022_ACCOUNT_BYTES = 170;
 const RENT_KEPT_MS = 10 * 60_000;
 const MAX_FEE_ACCOUNTS = 128;
