@@ -1,11 +1,19 @@
+import { SOLANA_ERROR__JSON_RPC__SERVER_ERROR_FILTER_TRANSACTION_NOT_FOUND as SIGNATURE_UNKNOWN } from '@solana/kit';
 import { LRUCache } from 'lru-cache';
 
 import type { Deposit, DepositLedger } from '../chain';
 import { balanceIn } from './accounts';
 import { holdingOf } from './holdings';
 import { USDC } from './instructions';
-import { accountsAt, finalTransaction, tokenGain, type LandedTransaction } from './queries';
-import { all, call, type Query, type Rpc } from './rpc';
+import {
+  accountsAt,
+  finalTransaction,
+  historyOf,
+  tokenGain,
+  type HistoryItem,
+  type LandedTransaction,
+} from './queries';
+import { all, mapped, unlessRefused, type Query, type Rpc } from './rpc';
 
 export const DEPOSIT_SCAN = {
   walletsPerPass: 200,
@@ -18,14 +26,16 @@ export const DEPOSIT_SCAN = {
   rememberedWallets: 200_000,
 } as const;
 
+type Place = Pick<HistoryItem, 'signature' | 'slot'>;
+
 /** How far one wallet's USDC account has been read. History comes newest first. */
 interface Cursor {
-  /** This signature and all before it are done. */
-  readonly done: string | null;
+  /** This transaction and all before it are done. */
+  readonly done: Place | null;
   /** The balance seen just before that reading began. */
   readonly balance: string;
   /** Set part of the way through a long history: everything from `newest` back to `oldest` is done too. */
-  readonly paging: { readonly newest: string; readonly oldest: string } | null;
+  readonly paging: { readonly newest: Place; readonly oldest: string } | null;
 }
 
 interface Watched {
@@ -35,25 +45,33 @@ interface Watched {
   readonly balance: string;
 }
 
-interface HistoryItem {
-  readonly signature: string;
-  readonly err: unknown;
-}
+/** Equals no balance, so that the history is read again. */
+const UNEXPLAINED = '';
 
 const cursorKey = (owner: string): string => `usdc:${owner}`;
 
-function nextPage({ account, cursor }: Watched): Query<HistoryItem[]> {
-  return call('getSignaturesForAddress', account, {
-    commitment: 'finalized',
-    limit: DEPOSIT_SCAN.signaturesPerPage,
-    ...(cursor?.done && { until: cursor.done }),
-    ...(cursor?.paging && { before: cursor.paging.oldest }),
-  });
+/**
+ * What follows the cursor, or null when the node does not know where the last page ended. The page is cut
+ * here and not with `until`, which a node refuses once that transaction has left its history.
+ */
+function nextPage({ account, cursor }: Watched): Query<HistoryItem[] | null> {
+  const done = cursor?.done;
+  const page = historyOf(account, { limit: DEPOSIT_SCAN.signaturesPerPage, before: cursor?.paging?.oldest });
+  return unlessRefused(
+    SIGNATURE_UNKNOWN,
+    mapped(page, (items) => {
+      const end = items.findIndex(
+        ({ signature, slot }) => done && (signature === done.signature || slot < done.slot),
+      );
+      return end < 0 ? items : items.slice(0, end);
+    }),
+  );
 }
 
 function advance({ cursor, balance }: Watched, page: readonly HistoryItem[]): Cursor {
   const done = cursor?.done ?? null;
-  const newest = cursor?.paging?.newest ?? page[0]?.signature;
+  const [first] = page;
+  const newest = cursor?.paging?.newest ?? (first && { signature: first.signature, slot: first.slot });
   const oldest = page[DEPOSIT_SCAN.signaturesPerPage - 1]?.signature;
   // A balance that changed with no history behind it came from a node ahead of this one: it stays unexplained.
   const explained = cursor?.paging || page.length === 0 ? (cursor?.balance ?? '0') : balance;
@@ -89,7 +107,8 @@ export class DepositScanner {
     const reading = [...changed.slice(0, DEPOSIT_SCAN.historiesPerPass), ...this.longestUnread(unchanged)];
 
     const [pages] = await this.rpc.ask(all(reading.map(nextPage)));
-    const signatures = [...new Set(pages.flat().flatMap(({ signature, err }) => (err ? [] : signature)))];
+    const listed = pages.flatMap((page) => page ?? []);
+    const signatures = [...new Set(listed.flatMap(({ signature, err }) => (err ? [] : signature)))];
     const [landed] = await this.rpc.ask(all(signatures.map(finalTransaction)));
     const transactions = new Map(signatures.map((signature, index) => [signature, landed[index]]));
 
@@ -98,7 +117,15 @@ export class DepositScanner {
     const unfinished = changed.slice(DEPOSIT_SCAN.historiesPerPass).map(({ owner }) => owner);
     reading.forEach((watched, index) => {
       const { owner } = watched;
-      const page = pages[index] ?? [];
+      const page = pages[index];
+      if (!page) {
+        // Reading starts again from the newest, and the ledger drops what is found twice.
+        cursors.set(
+          cursorKey(owner),
+          JSON.stringify({ ...watched.cursor, balance: UNEXPLAINED, paging: null }),
+        );
+        return;
+      }
       // A node that lists a transaction it cannot show is behind another. The cursor stays for the next pass.
       if (page.some(({ signature, err }) => !err && !transactions.get(signature))) return;
       for (const { signature } of page.toReversed()) {

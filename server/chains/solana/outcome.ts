@@ -1,3 +1,5 @@
+import { SOLANA_ERROR__JSON_RPC__SERVER_ERROR_MIN_CONTEXT_SLOT_NOT_REACHED as NODE_BEHIND } from '@solana/kit';
+
 import type { Intent } from '@core/checks/intent';
 import { SOLANA_PROGRAMS, TOKEN_PROGRAMS, venueOfProgram } from '@core/venues/solana';
 
@@ -7,16 +9,18 @@ import { WRAPPED_SOL } from './instructions';
 import { mintOf, tokenIdOfMint } from './listings';
 import {
   finalTransaction,
+  historyOf,
   tokenGain,
   type InContext,
   type LandedTransaction,
   type TransactionError,
 } from './queries';
-import { call, mapped, type Query } from './rpc';
+import { call, mapped, unlessRefused, type Query, type Rpc } from './rpc';
 
 /** The system and token programs both use this code for a balance that is too low. */
 const INSUFFICIENT_FUNDS = 1;
 const PLAIN_PROGRAMS = [SOLANA_PROGRAMS.system, SOLANA_PROGRAMS.associatedToken, ...TOKEN_PROGRAMS];
+const SIGNATURES_PER_PAGE = 100;
 
 function endingOf(
   error: TransactionError,
@@ -78,6 +82,27 @@ function statusOf(signature: string): Query<{ isKnown: boolean; asOfSlot: number
   return mapped(statuses, ({ context, value }) => ({ isKnown: value[0] !== null, asOfSlot: context.slot }));
 }
 
+/**
+ * Whether the wallet's final history holds the signature; null from a node that has not finalised `asOfSlot`.
+ * A status alone is no proof: it is read on the node's own fork, and is also null when its archive fails.
+ */
+async function isInHistory(
+  rpc: Rpc,
+  { owner, builtAtSlot }: SubmissionContext,
+  hash: string,
+  asOfSlot: number,
+): Promise<boolean | null> {
+  for (let before: string | undefined; ;) {
+    const query = historyOf(owner, { limit: SIGNATURES_PER_PAGE, before, minContextSlot: asOfSlot });
+    const [page] = await rpc.ask(unlessRefused(NODE_BEHIND, query));
+    if (!page) return null;
+    if (page.some(({ signature }) => signature === hash)) return true;
+    const oldest = page[SIGNATURES_PER_PAGE - 1];
+    if (!oldest || oldest.slot < builtAtSlot) return false;
+    before = oldest.signature;
+  }
+}
+
 export async function outcome({ rpc }: Adapter, intent: Intent, submission: Submission): Promise<Outcome> {
   const context = submission.context as SubmissionContext;
   const [landed, status, finalized] = await rpc.ask(
@@ -97,6 +122,8 @@ export async function outcome({ rpc }: Adapter, intent: Intent, submission: Subm
   );
   if (again.isKnown) return { state: 'confirming' };
   if (!(again.asOfSlot >= finalized.absoluteSlot)) return { state: 'unseen' };
+  const isListed = await isInHistory(rpc, context, submission.hash, finalized.absoluteSlot);
+  if (isListed !== false) return { state: isListed ? 'confirming' : 'unseen' };
   if (oldestSlot > context.builtAtSlot) {
     throw new Error(
       `The Solana node's history starts at slot ${oldestSlot}, too late to settle ${submission.hash}.`,

@@ -42,6 +42,12 @@ export interface LandedTransaction {
   };
 }
 
+export interface HistoryItem {
+  readonly signature: string;
+  readonly slot: number;
+  readonly err: unknown;
+}
+
 const MAX_ACCOUNTS_PER_CALL = 100;
 
 export function accountsAt(
@@ -72,6 +78,14 @@ export function accountsAt(
     });
     return accounts;
   });
+}
+
+/** One page of the final transactions that name an address, newest first. */
+export function historyOf(
+  address: string,
+  page: { limit: number; before?: string | undefined; minContextSlot?: number },
+): Query<HistoryItem[]> {
+  return call('getSignaturesForAddress', address, { commitment: 'finalized', ...page });
 }
 
 /** Null until it is final. */

@@ -6,7 +6,7 @@ import { DEPOSIT_SCAN } from '@server/chains/solana/deposits';
 
 import { outsideSolanaWallet } from '../../../support/solana-client';
 import { newWallet, startSolana } from './harness';
-import { startRelay } from './relay';
+import { Refused, startRelay } from './relay';
 
 const { local, chain, settings, token, walletWith, quoteSwap, quoteWithdrawal, execute } =
   await startSolana();
@@ -29,6 +29,20 @@ function ledgerFor(owners: string[]) {
     return found.splice(0);
   };
   return { ledger, catchUp };
+}
+
+/** A node that has pruned these transactions, and like Agave 4 refuses them as the bound of a page. */
+async function chainWithout(pruned: readonly string[]) {
+  const relay = await startRelay(settings.rpcUrl);
+  relay.alter = (method, result, [, page]) => {
+    if (method !== 'getSignaturesForAddress') return result;
+    const { before, until } = page as Record<string, string>;
+    const bound = pruned.find((signature) => signature === before || signature === until);
+    return bound
+      ? new Refused(-32020, `Transaction ${bound} not found`)
+      : (result as { signature: string }[]).filter(({ signature }) => !pruned.includes(signature));
+  };
+  return createSolanaChain({ ...settings, rpcUrl: relay.url });
 }
 
 describe('watching for deposits on Solana', () => {
@@ -88,6 +102,34 @@ describe('watching for deposits on Solana', () => {
     expect(await catchUp(relayed)).toEqual([]);
     relay.alter = (_, result) => result;
     expect(await catchUp(relayed)).toMatchObject([{ amount: 3_000_000n }]);
+  });
+
+  it("finds only the new deposit once the wallet's last one has left the node's history", async () => {
+    const owner = newWallet().address;
+    const { catchUp } = ledgerFor([owner]);
+    await local.fund(owner, token('USDC'), 1n);
+    const last = await local.fund(owner, token('USDC'), 2n);
+    await catchUp();
+    const txHash = await local.fund(owner, token('USDC'), 3n);
+    expect(await catchUp(await chainWithout([last]))).toEqual([{ owner, txHash, amount: 3n }]);
+  });
+
+  it("starts a wallet again, and holds up no other, when the node has lost a page's end", async () => {
+    const [busy, other] = [newWallet().address, newWallet().address];
+    const { ledger, catchUp } = ledgerFor([busy, other]);
+    const sent = [];
+    for (let count = 0; count <= DEPOSIT_SCAN.signaturesPerPage; count++)
+      sent.push(await local.fund(busy, token('USDC'), 1n));
+    await chain.scanDeposits(ledger);
+    const pruning = await chainWithout(sent.slice(0, 2));
+    const newDeposit = async (owner: string) => ({
+      owner,
+      txHash: await local.fund(owner, token('USDC'), 1n),
+      amount: 1n,
+    });
+    const [forBusy, forOther] = [await newDeposit(busy), await newDeposit(other)];
+    expect(await catchUp(pruning)).toContainEqual(forOther);
+    expect(await catchUp(pruning)).toContainEqual(forBusy);
   });
 
   it('takes one request for a pass over 200 wallets when nothing has changed', async () => {

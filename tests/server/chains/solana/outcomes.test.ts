@@ -3,15 +3,16 @@ import { describe, expect, it } from 'vitest';
 import { createSolanaChain } from '@server/chains/solana';
 
 import { startSolana } from './harness';
-import { startRelay } from './relay';
+import { Refused, startRelay } from './relay';
 
-const { chain, settings, walletWith, watch, quoteSwap, sign, control } = await startSolana();
+const { local, chain, settings, token, walletWith, watch, quoteSwap, sign, control } = await startSolana();
 
 async function signedSwap() {
   const wallet = await walletWith({ USDC: '100', SOL: '1' });
   const quote = await quoteSwap(wallet.address, 'USDC', 'RAY', '10');
   const submission = await sign(wallet, quote);
   return {
+    owner: wallet.address,
     submission,
     changes: await watch(wallet.address),
     outcomeOn: (on = chain) => on.outcome(quote.intent, submission),
@@ -48,9 +49,10 @@ describe("a Solana transaction's outcome", () => {
     expect(await changes()).toEqual({});
   });
 
-  it('is never void on the word of a node that lags, or whose history is too short', async () => {
-    const { submission, outcomeOn } = await signedSwap();
+  it('is never void on the word of a node that lags, is on a fork, or lacks the history', async () => {
+    const { owner, submission, outcomeOn } = await signedSwap();
     await chain.broadcast(submission);
+    for (let later = 0; later < 110; later++) await local.fund(owner, token('SOL'), 1n);
     await control('sandbox_skipBlocks', 151);
     const relay = await startRelay(settings.rpcUrl);
     const relayed = createSolanaChain({ ...settings, rpcUrl: relay.url });
@@ -65,7 +67,15 @@ describe("a Solana transaction's outcome", () => {
 
     expect(await answering({ getTransaction: null })).toEqual({ state: 'confirming' });
     expect(await answering(unknownAt(1))).toEqual({ state: 'unseen' });
-    await expect(answering({ ...unknownAt(1e9), getFirstAvailableBlock: 1e8 })).rejects.toThrow(
+    expect(await answering(unknownAt(1e9))).toEqual({ state: 'confirming' });
+    const listing = (getSignaturesForAddress: unknown) => ({ ...unknownAt(1e9), getSignaturesForAddress });
+    expect(
+      await answering(listing(new Refused(-32016, 'Minimum context slot has not been reached'))),
+    ).toEqual({ state: 'unseen' });
+    await expect(
+      answering(listing(new Refused(-32019, 'Failed to query long-term storage'))),
+    ).rejects.toThrow(/long-term storage/);
+    await expect(answering({ ...listing([]), getFirstAvailableBlock: 1e8 })).rejects.toThrow(
       /history starts at slot/,
     );
     expect(await answering({})).toMatchObject({ state: 'succeeded' });
