@@ -9,14 +9,28 @@ import { holdingOf } from './holdings';
 import { USDC, WRAPPED_SOL } from './instructions';
 import { distinctPools, mintOf, SOL_LISTED } from './listings';
 import { curveAccounts, sideOf } from './pools';
-import { accountsAt } from './queries';
+import { accountsAt, MAX_ACCOUNTS_PER_CALL, mintsHeldBy } from './queries';
 import { openPools, type OpenPool } from './routes';
 import { chunks } from './rpc';
 
 const ONE_DOLLAR = 10n ** BigInt(USD_DECIMALS);
 const TOKENS_PER_PRICE_BATCH = 50;
 
+/** A long list is first narrowed to what the wallet holds, since each token's address is slow to derive. */
 export async function balances(
+  adapter: Adapter,
+  owner: string,
+  tokens: readonly ListedToken[],
+): Promise<Map<string, bigint>> {
+  if (tokens.length <= MAX_ACCOUNTS_PER_CALL) return readHoldings(adapter, owner, tokens);
+  const [mints] = await adapter.rpc.ask(mintsHeldBy(owner));
+  const isHeld = ({ contractAddress }: ListedToken): boolean =>
+    contractAddress === NATIVE || mints.has(contractAddress);
+  const unheld = tokens.filter((token) => !isHeld(token)).map(({ id }) => [id, 0n] as const);
+  return new Map([...unheld, ...(await readHoldings(adapter, owner, tokens.filter(isHeld)))]);
+}
+
+async function readHoldings(
   adapter: Adapter,
   owner: string,
   tokens: readonly ListedToken[],

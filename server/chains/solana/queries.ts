@@ -1,4 +1,6 @@
-import type { Account, Accounts } from './accounts';
+import { TOKEN_PROGRAMS } from '@core/venues/solana';
+
+import { addressAt, type Account, type Accounts } from './accounts';
 import { all, call, chunks, mapped, type Query } from './rpc';
 
 export interface InContext<Value> {
@@ -48,7 +50,7 @@ export interface HistoryItem {
   readonly err: unknown;
 }
 
-const MAX_ACCOUNTS_PER_CALL = 100;
+export const MAX_ACCOUNTS_PER_CALL = 100;
 
 export function accountsAt(
   addresses: readonly string[],
@@ -77,6 +79,18 @@ export function accountsAt(
       });
     });
     return accounts;
+  });
+}
+
+/** The mints for which a wallet has a token account. An account's first 32 bytes are its mint. */
+export function mintsHeldBy(owner: string): Query<Set<string>> {
+  const settings = { encoding: 'base64', commitment: 'confirmed', dataSlice: { offset: 0, length: 32 } };
+  const calls = TOKEN_PROGRAMS.map((programId) =>
+    call<InContext<{ account: EncodedAccount }[]>>('getTokenAccountsByOwner', owner, { programId }, settings),
+  );
+  return mapped(all(calls), (replies) => {
+    const found = replies.flatMap(({ value }) => value);
+    return new Set(found.map(({ account }) => addressAt(Buffer.from(account.data[0], 'base64'), 0)));
   });
 }
 

@@ -7,6 +7,8 @@ import { SAMPLE_POOLS, sampleAddress, sampleOf } from '@sandbox/solana/samples';
 import { createSolanaChain } from '@server/chains/solana';
 import { holdingOf } from '@server/chains/solana/holdings';
 import { AMM_V4_POOL, CPMM_POOL } from '@server/chains/solana/layouts';
+import { accountsAt } from '@server/chains/solana/queries';
+import { createRpc } from '@server/chains/solana/rpc';
 
 import { newWallet, startSolana } from './harness';
 import { startRelay } from './relay';
@@ -34,18 +36,30 @@ describe('reading tokens and pools on Solana', () => {
     ]).toEqual([0, 0]);
   });
 
-  it("keeps each request within Agave's size limit when the catalogue is long", async () => {
+  it("keeps each request within Agave's size limit when many accounts are read", async () => {
     const relay = await startRelay(settings.rpcUrl);
-    const missing = Array.from({ length: 1_200 }, (_, index) => ({
+    const absent = Array.from({ length: 1_200 }, (_, index) => sampleAddress(`missing:${index}`));
+    const { contractAddress } = token('RAY');
+    const [accounts] = await createRpc(relay.url).ask(accountsAt([...absent, contractAddress]));
+    expect([...accounts.keys()]).toEqual([contractAddress]);
+  });
+
+  it('reads balances in a catalogue of 10,000 with two requests, and finds the same amounts', async () => {
+    const relay = await startRelay(settings.rpcUrl);
+    const unheld = Array.from({ length: 10_000 }, (_, index) => ({
       ...token('JUP'),
-      id: `missing-${index}`,
-      contractAddress: sampleAddress(`missing:${index}`),
+      id: `unheld-${index}`,
+      contractAddress: sampleAddress(`unheld:${index}`),
     }));
-    const { address } = await walletWith({ RAY: '2' });
+    const { address } = await walletWith(Object.fromEntries(tokens.map(({ symbol }) => [symbol, '2'])));
     const relayed = createSolanaChain({ ...settings, rpcUrl: relay.url });
-    expect(await relayed.balances(address, [...missing, token('RAY')])).toEqual(
-      new Map([[token('RAY').id, 2_000_000n]]),
+    const held = await relayed.balances(address, tokens);
+    expect([...held.values()]).not.toContain(0n);
+    relay.requests.length = 0;
+    expect(await relayed.balances(address, [...unheld, ...tokens])).toEqual(
+      new Map([...held, ...unheld.map(({ id }) => [id, 0n] as const)]),
     );
+    expect(relay.requests).toHaveLength(2);
   });
 
   it('quotes two hops in one request once warm', async () => {
