@@ -5,10 +5,16 @@ import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { text } from 'node:stream/consumers';
 
+export type Caller = <Result = unknown>(method: string, ...params: unknown[]) => Promise<Result>;
+type Post = (body: string) => Promise<string>;
+
 export interface Anvil {
-  /** Passes a JSON-RPC body through untouched. */
-  post(body: string): Promise<string>;
-  call<Result = unknown>(method: string, ...params: unknown[]): Promise<Result>;
+  /** Passes a JSON-RPC body through untouched, waiting out a renewal. */
+  readonly read: Post;
+  /** For the one writer, which also does the renewing. */
+  readonly call: Caller;
+  /** Swaps the process for an empty one, which no reader sees before `restore` has filled it. */
+  renew(restore: () => Promise<void>): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -32,8 +38,15 @@ function anvilBinary(): string {
   return join(dirname(manifest), 'bin', 'anvil');
 }
 
-/** Starts an empty node that mines only when told to. */
-export async function startAnvil(chainId: number, port: number): Promise<Anvil> {
+export function callerOf(post: Post): Caller {
+  return async (method, ...params) => {
+    const reply = JSON.parse(await post(JSON.stringify({ jsonrpc: '2.0', id: 1, method, params })));
+    if (reply.error) throw new AnvilError(reply.error);
+    return reply.result;
+  };
+}
+
+async function spawnAnvil(chainId: number, port: number): Promise<{ post: Post; stop(): Promise<void> }> {
   const flags =
     `--host 127.0.0.1 --port ${port} --chain-id ${chainId} --timestamp ${GENESIS_TIME} --accounts 0
     --no-mining --prune-history 64 --slots-in-an-epoch 1 --gas-limit 60000000 --disable-min-priority-fee
@@ -69,19 +82,44 @@ export async function startAnvil(chainId: number, port: number): Promise<Anvil> 
       }),
     );
 
-  const anvil: Anvil = {
+  await callerOf(post)('anvil_setLoggingEnabled', false);
+  return {
     post,
-    async call(method, ...params) {
-      const reply = JSON.parse(await post(JSON.stringify({ jsonrpc: '2.0', id: 1, method, params })));
-      if (reply.error) throw new AnvilError(reply.error);
-      return reply.result;
-    },
     async stop() {
       agent.destroy();
       child.stdin.destroy();
       await exited;
     },
   };
-  await anvil.call('anvil_setLoggingEnabled', false);
-  return anvil;
+}
+
+/** Starts an empty node that mines only when told to. */
+export async function startAnvil(chainId: number, port: number): Promise<Anvil> {
+  let node = await spawnAnvil(chainId, port);
+  let renewal = Promise.resolve();
+
+  /** A read that a renewal overtook is made again. */
+  async function read(body: string): Promise<string> {
+    const last = renewal;
+    const reply = last.then(() => node.post(body));
+    await reply.catch(() => undefined);
+    return last === renewal ? reply : read(body);
+  }
+
+  async function replace(restore: () => Promise<void>): Promise<void> {
+    await node.stop();
+    node = await spawnAnvil(chainId, port);
+    // Left running, a half-restored node would be saved over the good checkpoint.
+    await restore().catch(async (error: unknown) => {
+      await node.stop();
+      throw error;
+    });
+  }
+
+  return {
+    read,
+    call: callerOf((body) => node.post(body)),
+    renew: (restore) => (renewal = replace(restore)),
+    stop: () => node.stop(),
+  };
 }

@@ -1,10 +1,9 @@
 import { erc20Abi, formatEther, formatUnits, getAddress, isAddressEqual, isHash, parseEventLogs } from 'viem';
-import type { PublicClient } from 'viem';
+import type { Hex, PublicClient } from 'viem';
 
 import { NETWORKS } from '@core/networks';
 import type { EvmNetworkId } from '@core/venues/evm';
 
-import type { Miner } from './miner';
 import { sampleTokens } from './samples';
 
 type Row = readonly [label: string, value: string];
@@ -12,7 +11,7 @@ type Row = readonly [label: string, value: string];
 /** A transaction as the explorer page lists it, or null for an unknown hash. */
 export async function describeTransaction(
   client: PublicClient,
-  miner: Miner,
+  dataFee: (hash: Hex) => Promise<bigint>,
   networkId: EvmNetworkId,
   hash: string,
 ): Promise<Row[] | null> {
@@ -47,7 +46,7 @@ export async function describeTransaction(
     ['Block', String(receipt.blockNumber)],
     ['Time', new Date(Number(block.timestamp) * 1000).toISOString()],
     ...sent,
-    ['Network cost', native(receipt.gasUsed * receipt.effectiveGasPrice + (await miner.dataFee(hash)))],
+    ['Network cost', native(receipt.gasUsed * receipt.effectiveGasPrice + (await dataFee(hash)))],
     ...transfers,
   ];
 }

@@ -6,6 +6,8 @@ import { text } from 'node:stream/consumers';
 import { type Hex, type RpcTransactionReceipt, toHex } from 'viem';
 
 import { type Anvil, AnvilError } from './anvil';
+import { dataFeeOf } from './data-fee';
+import type { History } from './history';
 import type { Miner } from './miner';
 import type { GasPrices } from './samples';
 
@@ -20,7 +22,7 @@ interface Call {
 const ALTERS_STATE = /^(anvil_|evm_|hardhat_|eth_send)/;
 
 /** The methods that the front answers itself, since the miner and not the node owns blocks, time and prices. */
-function ownMethods(anvil: Anvil, miner: Miner, prices: GasPrices): Map<string, Method> {
+function ownMethods({ call }: History, miner: Miner, prices: GasPrices): Map<string, Method> {
   const methods = new Map<string, Method>(
     Object.entries({
       eth_sendRawTransaction: ([raw]) => miner.send(raw as Hex),
@@ -42,30 +44,37 @@ function ownMethods(anvil: Anvil, miner: Miner, prices: GasPrices): Map<string, 
   );
   if (prices.dataFeePerByte > 0n) {
     methods.set('eth_getTransactionReceipt', async ([hash]) => {
-      const receipt = await anvil.call<RpcTransactionReceipt | null>('eth_getTransactionReceipt', hash);
-      return receipt && { ...receipt, l1Fee: toHex(await miner.dataFee(receipt.transactionHash)) };
+      const receipt = await call<RpcTransactionReceipt | null>('eth_getTransactionReceipt', hash);
+      return receipt && { ...receipt, l1Fee: toHex(await dataFeeOf(call, prices, receipt.transactionHash)) };
     });
   }
   return methods;
 }
 
-/** Serves JSON-RPC on loopback: reads go straight to the node, and writes through the miner. */
+/** Serves JSON-RPC on loopback: reads go to the node or the archive, and writes through the miner. */
 export async function startFront(
   anvil: Anvil,
+  history: History,
   miner: Miner,
   prices: GasPrices,
   port: number,
 ): Promise<{ url: string; stop(): Promise<void> }> {
-  const methods = ownMethods(anvil, miner, prices);
+  const methods = ownMethods(history, miner, prices);
 
-  const isRead = ({ method }: Call): boolean => !methods.has(method) && !ALTERS_STATE.test(method);
+  const isForNode = ({ method, params }: Call): boolean =>
+    !methods.has(method) && !ALTERS_STATE.test(method) && !history.isArchived(method, [params].flat());
+
+  function run(method: string, params: readonly unknown[]): unknown {
+    const own = methods.get(method);
+    if (own) return own(params);
+    return ALTERS_STATE.test(method) ? miner.alter(method, params) : history.call(method, ...params);
+  }
 
   async function answer(call: Call): Promise<string> {
     const { id = null, method, params = [] } = call;
-    if (isRead(call)) return anvil.post(JSON.stringify(call));
-    const own = methods.get(method);
+    if (isForNode(call)) return anvil.read(JSON.stringify(call));
     try {
-      const result = await (own ? own(params) : miner.alter(method, params));
+      const result = await run(method, params);
       return JSON.stringify({ jsonrpc: '2.0', id, result: result ?? null });
     } catch (error) {
       const reply = error instanceof AnvilError ? error.reply : { code: -32603, message: String(error) };
@@ -77,10 +86,10 @@ export async function startFront(
     const calls: Call | Call[] = JSON.parse(body);
     if (!Array.isArray(calls)) return answer(calls);
     // A batch's reads stay one request to the node. Replies may come in any order.
-    const reads = calls.filter(isRead);
+    const reads = calls.filter(isForNode);
     const replies = await Promise.all([
-      ...(reads.length > 0 ? [anvil.post(JSON.stringify(reads)).then((list) => list.slice(1, -1))] : []),
-      ...calls.filter((call) => !isRead(call)).map(answer),
+      ...(reads.length > 0 ? [anvil.read(JSON.stringify(reads)).then((list) => list.slice(1, -1))] : []),
+      ...calls.filter((call) => !isForNode(call)).map(answer),
     ]);
     return `[${replies.join()}]`;
   }

@@ -36,6 +36,9 @@ import {
 } from './samples';
 
 const DEPLOYER = sampleAddress('deployer');
+/** EIP-2935's contract. It would gain a slot at each block, and anvil hashes every slot to mine the next. */
+const BLOCK_HASH_STORE = '0x0000F90827F1C53a10cb7A02335B175320002935';
+const STOP = '0x00';
 const PLENTY = parseEther('1000000000000');
 const SPONSOR_FUNDS = parseEther('100');
 const DEPOSIT = encodeFunctionData({ abi: parseAbi(['function deposit()']) });
@@ -94,6 +97,7 @@ export async function seedChain(anvil: Anvil, networkId: EvmNetworkId): Promise<
   }
 
   const startedAt = Math.floor(Date.now() / 1000);
+  await anvil.call('anvil_setCode', BLOCK_HASH_STORE, STOP);
   await anvil.call('anvil_autoImpersonateAccount', true);
   for (const address of [DEPLOYER, MARKET_ADDRESS, OUTSIDE_WALLET.address]) {
     await anvil.call('anvil_setBalance', address, toHex(PLENTY));

@@ -1,3 +1,5 @@
+import { join } from 'node:path';
+
 import {
   type Address,
   createPublicClient,
@@ -15,9 +17,12 @@ import type { EvmNetworkId } from '@core/venues/evm';
 
 import type { LocalChain, LocalChainOptions } from '../local-chain';
 import { startAnvil } from './anvil';
+import { openArchive } from './archive';
+import { dataFeeOf } from './data-fee';
 import { describeTransaction } from './describe';
 import { startFront } from './front';
 import { seedChain } from './genesis';
+import { createHistory } from './history';
 import { openJournal } from './journal';
 import { movePriceCall } from './market';
 import { Miner } from './miner';
@@ -49,12 +54,14 @@ export async function startEvmChain(
   const tokens = sampleTokens(networkId);
 
   const journal = await openJournal(options.dataDir);
+  const archive = await openArchive(join(options.dataDir, 'archive'));
   const anvil = await startAnvil(chainId, options.port && options.port + INNER_PORT_OFFSET);
-  const miner = new Miner(anvil, journal, prices);
+  const history = createHistory(anvil, archive);
+  const miner = new Miner(anvil, journal, archive, prices);
   const stopNode = (): Promise<void> => miner.stop().then(anvil.stop);
   const front = await miner
     .start(() => seedChain(anvil, networkId))
-    .then(() => startFront(anvil, miner, prices, options.port))
+    .then(() => startFront(anvil, history, miner, prices, options.port))
     .catch(async (error: unknown) => {
       await stopNode();
       throw error;
@@ -62,6 +69,7 @@ export async function startEvmChain(
 
   const client = createPublicClient({ transport: http(front.url), pollingInterval: 50, cacheTime: 0 });
   const inTurn = createQueue();
+  const dataFee = (hash: Hex): Promise<bigint> => dataFeeOf(history.call, prices, hash);
 
   async function sendFromOutside(call: { to: Address; data?: Hex; value?: bigint }): Promise<Hex> {
     const hash = await inTurn(async () => {
@@ -97,7 +105,7 @@ export async function startEvmChain(
     async movePrice(token, percent) {
       await sendFromOutside({ to: MARKET_ADDRESS, data: movePriceCall(tokens, addressOf(token), percent) });
     },
-    describe: (hash) => describeTransaction(client, miner, networkId, hash),
+    describe: (hash) => describeTransaction(client, dataFee, networkId, hash),
     stop: () => front.stop().then(stopNode),
   };
 }

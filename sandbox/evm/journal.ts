@@ -1,14 +1,18 @@
-import { mkdir, open, readdir, readFile, rename, rm } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { Hex } from 'viem';
+
+import { writeDurably, writeWhole } from './files';
 
 /** Replaying these in order on the checkpoint rebuilds the same blocks. */
 export type JournalEntry = { readonly send: Hex } | { readonly mineAt: number; readonly baseFee: Hex };
 
 export interface Journal {
-  /** What the folder held when it was opened, or null for a new chain. */
-  readonly saved: { readonly state: Buffer; readonly entries: readonly JournalEntry[] } | null;
+  /** Whether the folder has no checkpoint yet. */
+  isNew(): boolean;
+  /** The last checkpoint, and what has happened since. */
+  read(): Promise<{ readonly state: Buffer; readonly entries: readonly JournalEntry[] }>;
   /** Entries since the checkpoint. */
   length(): number;
   /** Resolves once the entries are on disk. */
@@ -26,16 +30,6 @@ const fromLines = (lines: string): JournalEntry[] =>
     .filter((line) => line.endsWith('}'))
     .map((line) => JSON.parse(line));
 
-async function writeDurably(path: string, flags: 'a' | 'w' | 'r', data?: string | Buffer): Promise<void> {
-  const file = await open(path, flags);
-  try {
-    if (data) await file.writeFile(data);
-    await file.sync();
-  } finally {
-    await file.close();
-  }
-}
-
 /** A chain's folder: `<n>.state`, a gzipped dump, and `<n>.journal`, what happened after it. */
 export async function openJournal(folder: string): Promise<Journal> {
   await mkdir(folder, { recursive: true });
@@ -47,15 +41,14 @@ export async function openJournal(folder: string): Promise<Journal> {
       ['state', 'journal'].map((extension) => rm(path(extension, generation - 1), { force: true })),
     );
 
+  const readEntries = async (): Promise<JournalEntry[]> => fromLines(await readFile(path('journal'), 'utf8'));
+
   await removePrevious();
-  const saved =
-    generation === 0
-      ? null
-      : { state: await readFile(path('state')), entries: fromLines(await readFile(path('journal'), 'utf8')) };
-  let length = saved?.entries.length ?? 0;
+  let length = generation === 0 ? 0 : (await readEntries()).length;
 
   return {
-    saved,
+    isNew: () => generation === 0,
+    read: async () => ({ state: await readFile(path('state')), entries: await readEntries() }),
     length: () => length,
     async append(entries) {
       await writeDurably(path('journal'), 'a', toLines(entries));
@@ -64,9 +57,7 @@ export async function openJournal(folder: string): Promise<Journal> {
     async checkpoint(state, entries) {
       const next = generation + 1;
       await writeDurably(path('journal', next), 'w', toLines(entries));
-      await writeDurably(path('partial', next), 'w', state);
-      await rename(path('partial', next), path('state', next));
-      await writeDurably(folder, 'r');
+      await writeWhole(path('state', next), state);
       generation = next;
       length = 0;
       await removePrevious();

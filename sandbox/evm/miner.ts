@@ -1,6 +1,9 @@
-import { type Hex, type RpcBlock, size, toHex } from 'viem';
+import { type Hex, type RpcBlock, toHex } from 'viem';
 
 import { type Anvil, AnvilError } from './anvil';
+import type { Archive } from './archive';
+import { archiveOldBlocks, dumpFrom, waitingTransactions } from './checkpoint';
+import { dataFeeOf } from './data-fee';
 import type { Journal, JournalEntry } from './journal';
 import { createQueue } from './queue';
 import type { GasPrices } from './samples';
@@ -11,7 +14,13 @@ const CONFIRMING_BLOCKS = 2;
 const CONFIRM_AFTER_MS = 15;
 const IDLE_BLOCK_MS = 12_000;
 /** Bounds the replay at the next start. */
-const CHECKPOINT_AFTER_ENTRIES = 400;
+const CHECKPOINT_AFTER_ENTRIES = 100;
+/** The same bound for a chain so busy that it never pauses. */
+const CHECKPOINT_AT_ONCE_ENTRIES = 400;
+/** anvil cannot forget a block, so it is replaced once it holds this many that the archive has too. */
+const RENEW_AFTER_BLOCKS = 512;
+/** What these leave in the node is in no checkpoint, and a snapshot can undo any block after it. */
+const HELD_IN_MEMORY = /snapshot|impersonate/i;
 
 const wallClock = (): number => Math.floor(Date.now() / 1000);
 
@@ -25,10 +34,13 @@ export class Miner {
   private readonly inTurn = createQueue();
   private timer: NodeJS.Timeout | undefined;
   private stopped = false;
+  private forgetsOldBlocks = true;
+  private archiveEndAtLoad = 0;
 
   constructor(
     private readonly anvil: Anvil,
     private readonly journal: Journal,
+    private readonly archive: Archive,
     private readonly prices: GasPrices,
   ) {
     this.baseFee = prices.baseFee;
@@ -36,13 +48,11 @@ export class Miner {
 
   /** Restores the saved chain, or has `seed` make a new one. */
   async start(seed: () => Promise<void>): Promise<void> {
-    const { saved } = this.journal;
-    if (saved) {
-      await this.anvil.call('anvil_loadState', `0x${saved.state.toString('hex')}`);
-      for (const entry of saved.entries) await this.replay(entry);
-    } else {
+    if (this.journal.isNew()) {
       await seed();
       await this.checkpoint();
+    } else {
+      await this.restore();
     }
     await this.readClock();
     await this.mine(CONFIRMING_BLOCKS + 1);
@@ -51,6 +61,7 @@ export class Miner {
 
   send(raw: Hex): Promise<Hex> {
     return this.inTurn(async () => {
+      if (this.journal.length() >= CHECKPOINT_AT_ONCE_ENTRIES) await this.compact();
       const hash = await this.anvil.call<Hex>('eth_sendRawTransaction', raw);
       await this.journal.append([{ send: raw }]);
       await this.includePending();
@@ -71,19 +82,12 @@ export class Miner {
   alter(method: string, params: readonly unknown[]): Promise<unknown> {
     return this.inTurn(async () => {
       const result = await this.anvil.call(method, ...params);
+      if (HELD_IN_MEMORY.test(method)) this.forgetsOldBlocks = false;
       await this.readClock();
       await this.checkpoint();
       if (method.startsWith('eth_send')) await this.includePending();
       return result;
     });
-  }
-
-  /** What a rollup charges the sender for a transaction's bytes, on top of its gas. */
-  async dataFee(hash: Hex): Promise<bigint> {
-    return (
-      BigInt(size(await this.anvil.call<Hex>('eth_getRawTransactionByHash', hash))) *
-      this.prices.dataFeePerByte
-    );
   }
 
   async stop(): Promise<void> {
@@ -105,7 +109,7 @@ export class Miner {
       this.mineLater(1, IDLE_BLOCK_MS);
       this.inTurn(async () => {
         if (this.automatic) await this.mineNow(blocks);
-        if (this.journal.length() >= CHECKPOINT_AFTER_ENTRIES) await this.checkpoint();
+        if (this.journal.length() >= CHECKPOINT_AFTER_ENTRIES) await this.compact();
       }).catch((error: Error) => process.emitWarning(`A local chain could not mine: ${error.message}`));
     }, delayMs);
   }
@@ -137,8 +141,8 @@ export class Miner {
   private async chargeDataFees(): Promise<void> {
     const block = await this.anvil.call<RpcBlock<'latest', true>>('eth_getBlockByNumber', 'latest', true);
     for (const { from, hash } of block.transactions) {
-      const left =
-        BigInt(await this.anvil.call<Hex>('eth_getBalance', from, 'latest')) - (await this.dataFee(hash));
+      const fee = await dataFeeOf(this.anvil.call, this.prices, hash);
+      const left = BigInt(await this.anvil.call<Hex>('eth_getBalance', from, 'latest')) - fee;
       await this.anvil.call('anvil_setBalance', from, toHex(left > 0n ? left : 0n));
     }
   }
@@ -148,18 +152,25 @@ export class Miner {
     this.lastTimestamp = Number(block.timestamp);
   }
 
-  /** A dump leaves out the transactions that still wait, so those open the new journal. */
+  private async restore(): Promise<void> {
+    const { state, entries } = await this.journal.read();
+    await this.anvil.call('anvil_loadState', `0x${state.toString('hex')}`);
+    for (const entry of entries) await this.replay(entry);
+    this.archiveEndAtLoad = this.archive.end();
+  }
+
+  /** Renewing comes before the checkpoint, since the replay gives the new node its recent blocks' states. */
+  private async compact(): Promise<void> {
+    if (this.forgetsOldBlocks) {
+      const isDue = this.archive.end() - this.archiveEndAtLoad >= RENEW_AFTER_BLOCKS;
+      if (isDue) await this.anvil.renew(() => this.restore());
+      await archiveOldBlocks(this.anvil.call, this.archive);
+    }
+    await this.checkpoint();
+  }
+
   private async checkpoint(): Promise<void> {
-    type Pool = Record<string, Record<string, Record<string, { hash: Hex }>>>;
-    const waiting = Object.values(await this.anvil.call<Pool>('txpool_content'))
-      .flatMap((bySender) => Object.values(bySender))
-      .flatMap((byNonce) => Object.values(byNonce));
-    const entries = await Promise.all(
-      waiting.map(async ({ hash }) => ({
-        send: await this.anvil.call<Hex>('eth_getRawTransactionByHash', hash),
-      })),
-    );
-    const dump = await this.anvil.call<Hex>('anvil_dumpState');
-    await this.journal.checkpoint(Buffer.from(dump.slice(2), 'hex'), entries);
+    const { call } = this.anvil;
+    await this.journal.checkpoint(await dumpFrom(call, this.archive.end()), await waitingTransactions(call));
   }
 }

@@ -8,22 +8,8 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { privateKeyToAccount } from 'viem/accounts';
 import { expect, it, onTestFinished } from 'vitest';
 
-import { startEvmChain } from '@sandbox/evm';
-
-import { chainReader } from '../../server/trading/chain-reader';
 import { processTree, stillRunning } from '../../support/processes';
-import { temporaryFolder } from '../../support/temporary';
-
-function newFolder() {
-  const folder = temporaryFolder();
-  onTestFinished(folder.remove);
-  return folder.path;
-}
-
-async function withChain<Result>(dataDir: string, work: (chain, rpc) => Promise<Result>) {
-  const chain = await startEvmChain('base', { dataDir, port: 0 });
-  return work(chain, chainReader(chain).rpc).finally(chain.stop);
-}
+import { newFolder, withChain } from './chain-folder';
 
 it('keeps every acknowledged receipt and block through kill -9, and leaves no process', async () => {
   const dataDir = newFolder();
