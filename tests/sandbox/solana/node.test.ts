@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { appendFileSync, mkdtempSync, rmSync, statSync } from 'node:fs';
+import { appendFileSync, mkdtempSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -121,6 +121,8 @@ describe('the local Solana chain', () => {
     const [before, height] = [vaults(first.ledger), first.ledger.clock.height];
     await first.stop();
     expect(statSync(join(dataDir, 'ledger')).size).toBeLessThan(100_000);
+    // A kill during the next fold would leave its draft behind.
+    writeFileSync(join(dataDir, 'ledger.new'), Buffer.from([200, 1, 0, 0, 120]));
 
     const second = await startSolanaChain({ dataDir, port: 0 });
     expect(vaults(second.ledger)).toEqual(before);
