@@ -23,7 +23,12 @@ export async function startRig(processes: number) {
     PROVIDER_URL: provider.url,
     ...Object.fromEntries(NETWORK_IDS.map((id) => [`${id.toUpperCase()}_RPC_URL`, networks[id].proxy.url])),
   };
-  const servers = await Promise.all(Array.from({ length: processes }, () => deployment.serve(settings)));
+  async function stop() {
+    for (const proxy of proxies) proxy.stop();
+    await deployment.stop();
+  }
+  const starting = Array.from({ length: processes }, () => deployment.serve(settings));
+  const servers = await Promise.all(starting).catch((error) => stop().then(() => Promise.reject(error)));
   let people = 0;
 
   return {
@@ -45,10 +50,7 @@ export async function startRig(processes: number) {
       for (const [symbol, amount] of Object.entries(funds)) await network.fund(address, symbol, amount);
       return { ...user, url, address, networkId, network, api: apiClient(url, user.sessionToken) };
     },
-    async stop() {
-      for (const proxy of proxies) proxy.stop();
-      await deployment.stop();
-    },
+    stop,
   };
 }
 
