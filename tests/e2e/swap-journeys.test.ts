@@ -87,6 +87,8 @@ it('keeps back gas from Max on the native token, and links the hash to the explo
   const opened = page.context().waitForEvent('page');
   await byId(page, 'trade-hash').click();
   expect(await (await opened).locator('body').innerText()).toContain(token.symbol);
+  // Chromium slows a page that is behind another.
+  await (await opened).close();
 
   await page.goto(swapPath(token, usdc));
   await byId(page, 'max').click();
