@@ -1,3 +1,6 @@
+import { divideUp, fromDecimal } from '@core/money';
+import { NETWORKS } from '@core/networks';
+
 import type { Costs, Outcome } from '../../chains/chain';
 import type { ServerContext } from '../../context';
 import type { TradeRow } from '../../db/schema/trading';
@@ -17,6 +20,14 @@ export function costColumns(ctx: ServerContext, trade: TradeRow, costs: Costs): 
   };
 }
 
+/** What a failed trade leaves owing. Solana gives back the rent of a failed transaction, and keeps the fee. */
+function outlayOfFailure({ sponsorOutlay, quote, networkId }: TradeRow, advance: bigint): bigint | null {
+  if (sponsorOutlay === null || !quote) return sponsorOutlay;
+  const quoted = fromDecimal(quote.networkCost, NETWORKS[networkId].nativeDecimals);
+  // An advance that has not landed may yet, so it keeps its full price.
+  return advance > 0n && advance < quoted ? divideUp(sponsorOutlay * advance, quoted) : sponsorOutlay;
+}
+
 /** Records the chain's last word on a trade, with the amounts from its receipts. */
 export async function settleTrade(ctx: ServerContext, trade: TradeRow, outcome: FinalOutcome): Promise<void> {
   const result =
@@ -28,7 +39,12 @@ export async function settleTrade(ctx: ServerContext, trade: TradeRow, outcome: 
           feeAmount: outcome.fee,
           leftover: presentLeftover(ctx, outcome.leftover),
         } as const)
-      : ({ status: 'failed', ending: outcome.ending, feeAmount: 0n } as const);
+      : ({
+          status: 'failed',
+          ending: outcome.ending,
+          feeAmount: 0n,
+          sponsorOutlay: outlayOfFailure(trade, outcome.advance),
+        } as const);
 
   const settled = await ctx.db.transaction(async (tx) => {
     const row = await moveTrade(tx, trade, {

@@ -1,7 +1,11 @@
+import { generateKeyPairSigner } from '@solana/kit';
 import { describe, expect, it } from 'vitest';
 
 import { fromDecimal, toDecimal } from '@core/money';
 import { NETWORK_IDS } from '@core/networks';
+import { holdingOf } from '@server/chains/solana/holdings';
+import { USDC } from '@server/chains/solana/instructions';
+import { TOKEN_ACCOUNT } from '@server/chains/solana/layouts';
 
 import { audited } from './receipts';
 import { FAMILIES, SAMPLES } from './samples';
@@ -75,6 +79,29 @@ describe.each(FAMILIES)('on %s', (id) => {
     const trades = await Promise.all(people.map((user) => user.swap(topUp(user))));
     expect(trades.map(({ status }) => status)).toEqual(Array(10).fill('confirmed'));
   });
+});
+
+it('is owed only the fee when a failed Solana withdrawal opens no account', async () => {
+  const { ledger } = world.networks.solana.chain;
+  const user = await world.user('solana', { USDC: '50' });
+  const setFrozen = (isFrozen: boolean) => {
+    const { address } = holdingOf(user.address, USDC);
+    const account = ledger.account(address);
+    account.data[TOKEN_ACCOUNT.state] = isFrozen ? 2 : 1;
+    ledger.write(new Map([[address, account]]));
+  };
+  const order = { networkId: 'solana', to: (await generateKeyPairSigner()).address, amount: '10' };
+  const opened = await user.open(await user.quoteWithdrawal(order));
+  setFrozen(true);
+  const failed = await user.settled(await user.sign(opened));
+  setFrozen(false);
+  expect(failed.status).toBe('failed');
+  expect(Number(failed.gasAdvance)).toBeLessThan(Number(failed.quoted.networkCost) / 100);
+
+  const next = await user.quoteWithdrawal(order);
+  expect(Number(next.sponsorship.debt)).toBeCloseTo(Number(failed.networkCostUsd), 5);
+  expect((await user.approve(next)).status).toBe('confirmed');
+  expect((await user.quoteWithdrawal(order)).sponsorship.debt).toBe('0');
 });
 
 it('stops advancing to a wallet that owes its cap', async () => {
