@@ -38,14 +38,14 @@ export function formatTokens(decimal: string, symbol = '', options: { exact?: bo
 }
 
 /**
- * A value to the cent. One below a cent keeps two digits, so that a cost never reads as zero. A value is
- * shown as finely as any that it stands `beside`, so that $1.00 and $0.0068 make $1.0068.
+ * A value to the cent. A small one keeps two digits, so that a cost of $0.019 does not read as $0.01. A value
+ * is shown as finely as any that it stands `beside`, so that $1.00 and $0.0068 make $1.0068.
  */
 export function formatFiat(decimal: string, currency = 'USD', beside: readonly string[] = []): string {
   const cents = WITHOUT_CENTS.includes(currency) ? 0 : 2;
   const placesFor = (value: string): number => {
-    const zeros = /^-?0\.(0*)[1-9]/.exec(value)?.[1]?.length ?? -1;
-    return zeros >= cents ? zeros + 2 : cents;
+    const zeros = /^-?0\.(0*)[1-9]/.exec(value)?.[1];
+    return zeros === undefined ? cents : zeros.length + 2;
   };
   const places = Math.max(...[decimal, ...beside].map(placesFor));
   const shortened = decimal.replace(/\.(\d*)/, (_, fraction: string) => `.${fraction.slice(0, places)}`);

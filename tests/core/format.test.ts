@@ -11,7 +11,9 @@ it.each([
   [formatTokens('0.000000000262783357', 'ETH', { exact: true }), '0.000000000262783357 ETH'],
   [formatTokens('0'), '0'],
   [formatFiat('1234.569'), '$1,234.56'],
-  [formatFiat('0.0579'), '$0.05'],
+  [formatFiat('0.579'), '$0.57'],
+  [formatFiat('0.0199'), '$0.019'],
+  [formatFiat('0.02'), '$0.02'],
   [formatFiat('0.000417'), '$0.00041'],
   [formatFiat('0'), '$0.00'],
   [formatFiat('-3.5', 'CHF'), '-CHF 3.50'],
@@ -30,13 +32,13 @@ it.each([
   expect(actual).toBe(expected);
 });
 
-it('never shows more than the amount, nor zero for something', () => {
+it('never shows more than the amount, nor a tenth less', () => {
   fc.assert(
     fc.property(fc.bigInt(1n, 10n ** 30n), (amount) => {
       const decimal = toDecimal(amount, 18);
       for (const text of [formatTokens(decimal), formatFiat(decimal), formatPrice(decimal)]) {
         const shown = fromDecimal(text.replace(/[$,]/g, ''), 18);
-        expect(shown > 0n && shown <= amount).toBe(true);
+        expect(shown * 10n > amount * 9n && shown <= amount).toBe(true);
       }
     }),
     { seed: 5, numRuns: 1000 },
