@@ -11,7 +11,8 @@ import { colors, radius, space } from '@/theme';
 
 import { receiptOf, type ReceiptLine } from '../receipt';
 
-function Line({ line, worth }: { readonly line: ReceiptLine; readonly worth: string | null }): ReactNode {
+function Line({ line }: { readonly line: ReceiptLine }): ReactNode {
+  const fiat = useFiat();
   const quoted = line.quoted && `Quoted ${line.quoted}`;
   return (
     <View style={styles.line}>
@@ -19,9 +20,9 @@ function Line({ line, worth }: { readonly line: ReceiptLine; readonly worth: str
         <Text variant="detail" color="muted">
           {line.label}
         </Text>
-        {worth ? (
+        {line.usd ? (
           <Text variant="caption" color="muted">
-            {worth}
+            {fiat.value(line.usd)}
           </Text>
         ) : null}
       </View>
@@ -46,18 +47,13 @@ function Line({ line, worth }: { readonly line: ReceiptLine; readonly worth: str
 }
 
 export function Receipt({ trade }: { readonly trade: Trade }): ReactNode {
-  const fiat = useFiat();
-  const { txHash, explorerUrl, destination, networkCostUsd } = trade;
+  const { txHash, explorerUrl, destination } = trade;
   return (
     <View style={styles.panel}>
       {trade.status !== 'cancelled' && (
         <>
           {receiptOf(trade).map((line) => (
-            <Line
-              key={line.id}
-              line={line}
-              worth={line.id === 'network-cost' && networkCostUsd ? fiat.value(networkCostUsd) : null}
-            />
+            <Line key={line.id} line={line} />
           ))}
           <View style={styles.rule}>
             <Divider />
