@@ -37,6 +37,8 @@ export const tradeSchema = z.object({
   error: z.string().nullable(),
   /** A trade that timed out and is still watched. A withdrawal in this state can be retried or cancelled. */
   mayStillComplete: z.boolean(),
+  /** Another transaction used its nonce. A retry of a withdrawal does, and sends the USDC in its place. */
+  wasReplaced: z.boolean(),
   txHash: z.string().nullable(),
   explorerUrl: z.string().nullable(),
   fromToken: tradedTokenSchema,

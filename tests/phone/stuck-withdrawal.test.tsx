@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { ENDINGS } from '@core/trade-states';
+
 import { TradeStatusScreen } from '@/features/trade-status/screens/TradeStatusScreen';
 import { StuckWithdrawalScreen } from '@/features/withdraw/screens/StuckWithdrawalScreen';
 import { queryClient } from '@/integrations/query-client';
@@ -52,6 +54,18 @@ it('offers a retry or a cancellation, and reads Checking rather than Failed whil
   serve({ ...ACCOUNT, 'GET /trades/stuck': () => refusal(503, 'unavailable', 'The server is restarting.') });
   void queryClient.invalidateQueries();
   await waitFor(() => expect(screen.getByTestId('trade-status')).toHaveTextContent('Checking'));
+});
+
+it('neither says that the USDC stayed nor offers to send it again once another attempt has landed', async () => {
+  const replaced = { ...STUCK, mayStillComplete: false, wasReplaced: true, error: ENDINGS.replaced };
+  serve({ ...ACCOUNT, 'GET /trades/stuck': replaced });
+  showScreen(<TradeStatusScreen />, { params: { id: 'stuck' } });
+  const reason = await screen.findByTestId('trade-reason');
+  expect(reason).toHaveTextContent(/may have moved the 20.00 USDC/);
+  expect(reason).not.toHaveTextContent(/stayed/);
+  expect(screen.queryByTestId('new-quote')).toBeNull();
+  fireEvent.press(screen.getByTestId('check-wallet'));
+  expect(router.replace).toHaveBeenCalledWith('/wallet');
 });
 
 it.each([

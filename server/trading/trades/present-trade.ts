@@ -26,6 +26,7 @@ export function presentTrade(ctx: ServerContext, row: TradeRow): Trade {
     revision: row.revision,
     error: row.ending && ENDINGS[row.ending],
     mayStillComplete: row.status === 'failed' && row.watched,
+    wasReplaced: row.ending === 'replaced',
     txHash,
     explorerUrl: txHash && explorerTxUrl + txHash,
     fromToken,

@@ -82,5 +82,7 @@ export function costOfFailure(trade: Trade): string {
   const cost = spentOnFailure(trade);
   if (trade.purpose === 'cancel') return cost;
   const amount = formatTokens(trade.amountIn, trade.fromToken.symbol);
+  if (trade.wasReplaced)
+    return `${cost} The other transaction may have moved the ${amount}, so check your wallet before you try again.`;
   return `${cost} Your ${amount} stayed in your wallet, and no app fee was taken.`;
 }

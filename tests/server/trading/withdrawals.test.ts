@@ -124,6 +124,7 @@ describe.each([
     release();
     expect(await ended()).toMatchObject({
       status: 'failed',
+      wasReplaced: true,
       error: expect.stringContaining('took its place'),
     });
     expect(await received()).toBe(10_000_000n);
@@ -134,7 +135,7 @@ describe.each([
     const retry = await user.open(await replace('retry'));
     release();
     expect((await ended()).status).toBe('confirmed');
-    expect((await user.settled(await user.sign(retry))).status).toBe('failed');
+    expect(await user.settled(await user.sign(retry))).toMatchObject({ status: 'failed', wasReplaced: true });
     expect(await received()).toBe(10_000_000n);
   });
 

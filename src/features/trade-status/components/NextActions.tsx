@@ -27,6 +27,7 @@ function offersFor(trade: Trade): Offer[] {
     const retry = { label: 'Retry at a higher fee', testID: 'retry-withdrawal', href: replace('retry') };
     return purpose === 'cancel' ? [cancel] : [retry, cancel];
   }
+  if (trade.wasReplaced) return [{ label: 'Check your wallet', testID: 'check-wallet', href: '/wallet' }];
   if (isUnsettled(trade) || purpose === 'deposit' || purpose === 'cancel') return [];
 
   const isConfirmed = trade.status === 'confirmed';
