@@ -63,6 +63,7 @@ export function QuoteDetails({
   return (
     <>
       {quote && <Warnings quote={quote} />}
+      {quote && <SponsorNotice quote={quote} />}
       <View>
         <QuoteFigure
           label="Rate"
@@ -101,7 +102,6 @@ export function QuoteDetails({
         )}
         {isPegged && <DetailRow label={`USDC on ${NETWORKS[networkId].name}`} value="Binance-pegged" />}
       </View>
-      {quote && <SponsorNotice quote={quote} />}
     </>
   );
 }
