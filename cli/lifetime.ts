@@ -19,6 +19,7 @@ export async function runUntilSignal(start: () => Promise<{ stop(): Promise<void
 /** A killed npm cannot pass a signal on, so a process that npm started watches for its end. */
 export function onNpmGone(listener: () => void): void {
   if (!process.env.npm_lifecycle_event) return;
-  const parent = process.ppid;
+  // `npm start` names itself, since it may already have been killed while this process was loading.
+  const parent = Number(process.env.NPM_PID ?? process.ppid);
   setInterval(() => process.ppid !== parent && listener(), PARENT_POLL_MS).unref();
 }

@@ -5,6 +5,7 @@ import { once } from 'node:events';
 import { existsSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
+const parent = process.ppid;
 process.chdir(fileURLToPath(new URL('..', import.meta.url)));
 
 const readJson = (path) => (existsSync(path) ? JSON.parse(readFileSync(path, 'utf8')) : null);
@@ -29,7 +30,6 @@ async function run(command, args) {
     process.exit(1);
   };
   const signals = ['SIGINT', 'SIGTERM', 'SIGHUP'];
-  const parent = process.ppid;
   const watch = setInterval(() => process.ppid !== parent && abort(), 200);
   signals.forEach((signal) => process.on(signal, abort));
   const [code] = await once(child, 'exit');

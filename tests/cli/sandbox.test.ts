@@ -7,7 +7,7 @@ import { listen } from '@server/platform/listen';
 
 import { apiClient } from '../support/api-client';
 import { runCommand, runProgram, startSandbox } from '../support/command';
-import { processTree, stillRunning } from '../support/processes';
+import { commandOf, processTree, stillRunning } from '../support/processes';
 import { sandboxClient } from '../support/sandbox-client';
 import { temporaryFolder } from '../support/temporary';
 
@@ -128,16 +128,20 @@ describe('stopping', () => {
     expect((await api.get(`/me/devices/${user.deviceKey.publicKey}`)).body.enrolled).toBe(true);
   });
 
-  it('leaves no process after npm itself is killed', async () => {
+  it.each(['loading', 'ready'])('leaves no process when npm is killed while it is %s', async (stage) => {
     await running.stop();
     const npm = runProgram('npm', ['start', '--ignore-scripts'], {
       ...settings,
       PORT: '0',
       DATA_DIR: folder.path,
     });
-    await npm.printed(/^Ready: /m);
+    await expect
+      .poll(() => processTree(npm.pid).map(commandOf), { interval: 10 })
+      .toContain('node dist/cli.mjs sandbox');
+    if (stage === 'ready') await npm.printed(/^Ready: /m);
     const processes = processTree(npm.pid);
-    await npm.stop('SIGKILL');
+    onTestFinished(() => stillRunning(processes).forEach((pid) => process.kill(pid)));
+    void npm.stop('SIGKILL');
     await expect.poll(() => stillRunning(processes)).toEqual([]);
   });
 });

@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 
 /** Every running process as its id and its parent's. One that has ended but is not yet reaped is left out. */
 function running(): [pid: number, parent: number][] {
@@ -19,4 +19,9 @@ export function processTree(root: number): number[] {
 
 export function stillRunning(pids: number[]): number[] {
   return running().flatMap(([pid]) => (pids.includes(pid) ? [pid] : []));
+}
+
+/** A process's command line, or nothing once it has ended. */
+export function commandOf(pid: number): string {
+  return spawnSync('ps', ['-o', 'args=', '-p', String(pid)], { encoding: 'utf8' }).stdout.trim();
 }
