@@ -141,3 +141,10 @@ it('keeps the slide disabled at 10% price impact until the box is ticked', async
   await screen.findByTestId('sign');
   expect(sent('POST /trades')).toEqual([{ quoteId: 'quote-100', acknowledged: true }]);
 });
+
+it('shows the network cost as finely as a small fee, so that the two add up to the total', async () => {
+  const costs = { appFeeUsd: '0.068', networkCostUsd: '2.1394', totalCostUsd: '2.2074' };
+  await openSwap({ 'POST /quotes': (body) => quoteFor(body, costs) });
+  expect(await screen.findByTestId('quote-network-cost')).toHaveTextContent(/\$2\.139$/);
+  expect(screen.getByTestId('quote-total')).toHaveTextContent('$2.207');
+});

@@ -44,7 +44,7 @@ export function NetworkCostRow({ live }: { readonly live: LiveQuote }): ReactNod
   }
   if (!quote) return <DetailRow label="Network cost" value="–" color="muted" />;
 
-  const { sponsorship, networkCost, networkCostUsd, networkId } = quote;
+  const { sponsorship, networkCost, networkCostUsd, appFeeUsd, networkId } = quote;
   const inToken = sponsorship
     ? formatTokens(sponsorship.repayment, 'USDC')
     : formatTokens(networkCost, NETWORKS[networkId].nativeSymbol);
@@ -55,7 +55,7 @@ export function NetworkCostRow({ live }: { readonly live: LiveQuote }): ReactNod
         <Text variant="detail" align="right" testID="quote-network-cost">
           {inToken}
           {networkCostUsd ? (
-            <Text variant="detail" color="muted">{`  ${fiat.value(networkCostUsd)}`}</Text>
+            <Text variant="detail" color="muted">{`  ${fiat.value(networkCostUsd, [appFeeUsd])}`}</Text>
           ) : null}
         </Text>
       }
