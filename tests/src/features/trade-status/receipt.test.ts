@@ -4,22 +4,21 @@ import { costOfFailure, receiptOf } from '@/features/trade-status/receipt';
 
 const USDC = { symbol: 'USDC' };
 /** A withdrawal of 20 USDC on Base, whose gas the sponsor advanced. */
-const sponsored = (changes = {}) =>
-  ({
-    kind: 'withdraw',
-    purpose: 'withdraw',
-    networkId: 'base',
-    status: 'confirmed',
-    fromToken: USDC,
-    toToken: USDC,
-    amountIn: '20',
-    networkCost: '0.000003',
-    networkCostUsd: '0.028',
-    gasAdvance: '0.000008',
-    repayment: '0.028',
-    quoted: { networkCost: '0.000003', repayment: '0.028' },
-    ...changes,
-  }) as any;
+const sponsored = (changes = {}) => ({
+  kind: 'withdraw',
+  purpose: 'withdraw',
+  networkId: 'base',
+  status: 'confirmed',
+  fromToken: USDC,
+  toToken: USDC,
+  amountIn: '20',
+  networkCost: '0.000003',
+  networkCostUsd: '0.028',
+  gasAdvance: '0.000008',
+  repayment: '0.028',
+  quoted: { networkCost: '0.000003', repayment: '0.028' },
+  ...changes,
+});
 const linesOf = (trade) => receiptOf(trade).map(({ id, actual, usd }) => [id, actual, usd]);
 
 it('puts the dollar cost beside the USDC that paid it, or beside the gas when there is no advance', () => {
