@@ -1,12 +1,12 @@
 import { formatTokens } from '@core/format';
 import { NETWORK_IDS, NETWORKS, type NetworkId } from '@core/networks';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip, Icon, Sheet, Text, TouchRow } from '@/components';
 import { NetworkLogo } from '@/features/tokens';
 import { UNAVAILABLE } from '@/features/wallet';
-import { radius, space } from '@/theme';
+import { radius, sizes, space } from '@/theme';
 
 import { useUsdcByNetwork } from '../hooks/usdc';
 
@@ -19,15 +19,16 @@ interface Props {
 export function NetworkChoice({ value, onChange }: Props): ReactNode {
   const [isOpen, setOpen] = useState(false);
   const usdc = useUsdcByNetwork();
+  const isWide = useWindowDimensions().width >= sizes.narrowScreen;
   return (
     <>
       <Chip
         label={NETWORKS[value].name}
         testID="network"
-        leading={<NetworkLogo networkId={value} size={18} />}
+        leading={isWide && <NetworkLogo networkId={value} size={18} />}
         trailing={<Icon name="chevron-down" size={14} color="muted" />}
         onPress={() => setOpen(true)}
-        style={styles.chip}
+        style={isWide ? styles.chip : styles.narrowChip}
       />
       <Sheet open={isOpen} onClose={() => setOpen(false)} title="Choose a network">
         <View role="radiogroup" aria-label="Network">
@@ -61,6 +62,7 @@ export function NetworkChoice({ value, onChange }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   chip: { marginRight: 14 },
+  narrowChip: { marginRight: space.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: 58, borderRadius: radius.sm },
   words: { flex: 1 },
 });
